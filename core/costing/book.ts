@@ -1,0 +1,172 @@
+import { append, byId } from '../collections';
+import { exact, ONE, ZERO, type Exact } from '../numbers/exact';
+import type { RecipeMeasures } from '../units/convert';
+import { batchAmount, boughtAmount, type Line, type MeasuredIngredient } from './line';
+
+export interface BookIngredient extends MeasuredIngredient {
+  id: string;
+  /** The price of one base unit as a ratio, or null where it is not known. */
+  exact_price_per_base: string | null;
+}
+
+/** A recipe is costed from its lines. Without them, the cost it carries is taken as settled. */
+export type BookRecipe = RecipeMeasures & { id: string } & (
+    { lines: readonly Line[] } | { lines?: undefined; exact_total_cost: string; complete: boolean }
+  );
+
+/** An incomplete cost is a lower bound: what is unknown adds 0. */
+export interface Cost {
+  total: Exact;
+  complete: boolean;
+}
+
+/** Why a line's cost is not wholly known. `missing`: what it names is not in this book. */
+export type Gap = 'price' | 'conversion' | 'sub_recipe' | 'missing';
+
+export interface LineCost {
+  cost: Exact;
+  /** Bought base units of an ingredient, or batches of a recipe. */
+  amount: Exact | null;
+  gap: Gap | null;
+}
+
+interface Use {
+  recipeId: string;
+  amount: Exact;
+}
+
+function addTo(totals: Map<string, Exact>, id: string, amount: Exact): void {
+  totals.set(id, totals.get(id)?.add(amount) ?? amount);
+}
+
+/** Everything reached from `starts`, each id before all that it leads to. */
+function inFlowOrder(starts: Iterable<string>, next: (id: string) => string[]): string[] {
+  const done = new Set<string>();
+  const visit = (id: string): void => {
+    if (done.has(id)) return;
+    next(id).forEach(visit);
+    done.add(id);
+  };
+  for (const id of starts) visit(id);
+  return [...done].reverse();
+}
+
+/**
+ * The costing engine, over a whole recipe book or the part that a question needs. It works lazily
+ * and costs each recipe once. The recipes must hold no cycle: see `findNestingFault`.
+ */
+export class Book<I extends BookIngredient = BookIngredient, R extends BookRecipe = BookRecipe> {
+  readonly ingredients: ReadonlyMap<string, I>;
+  readonly recipes: ReadonlyMap<string, R>;
+  private readonly prices = new Map<string, Exact>();
+  private readonly costs = new Map<string, Cost>();
+  private uses?: Map<string, Use[]>;
+
+  constructor(contents: { ingredients: readonly I[]; recipes: readonly R[] }) {
+    this.ingredients = byId(contents.ingredients);
+    this.recipes = byId(contents.recipes);
+  }
+
+  /** The price of one base unit. */
+  priceOf(ingredientId: string): Exact | null {
+    const known = this.prices.get(ingredientId);
+    if (known) return known;
+    const ratio = this.ingredients.get(ingredientId)?.exact_price_per_base;
+    if (!ratio) return null;
+    const price = exact(ratio);
+    this.prices.set(ingredientId, price);
+    return price;
+  }
+
+  /** The cost of one batch. */
+  costOf(recipeId: string): Cost {
+    let cost = this.costs.get(recipeId);
+    if (!cost) {
+      const recipe: BookRecipe | undefined = this.recipes.get(recipeId);
+      const { total, complete } =
+        recipe && !recipe.lines
+          ? { total: exact(recipe.exact_total_cost), complete: recipe.complete }
+          : this.costLines(recipe?.lines ?? []);
+      cost = { total, complete };
+      this.costs.set(recipeId, cost);
+    }
+    return cost;
+  }
+
+  /** The cost of any lines, saved or still being typed. No lines at all is incomplete. */
+  costLines(lines: readonly Line[]): Cost & { lines: LineCost[] } {
+    const costs = lines.map((line) => this.costLine(line));
+    return {
+      total: costs.reduce((total, { cost }) => total.add(cost), ZERO),
+      complete: costs.length > 0 && costs.every(({ gap }) => !gap),
+      lines: costs,
+    };
+  }
+
+  costLine(line: Line): LineCost {
+    const amount = this.amountOf(line);
+    if (!amount)
+      return { cost: ZERO, amount: null, gap: amount === null ? 'conversion' : 'missing' };
+    if (line.sub_recipe_id) {
+      const { total, complete } = this.costOf(line.sub_recipe_id);
+      return { cost: total.mul(amount), amount, gap: complete ? null : 'sub_recipe' };
+    }
+    const price = this.priceOf(line.ingredient_id ?? '');
+    return { cost: price?.mul(amount) ?? ZERO, amount, gap: price ? null : 'price' };
+  }
+
+  /**
+   * How much each batch's cost moves when prices per base unit move by these amounts. Cost is
+   * linear in prices, so only the lines that lead to a moved ingredient are worked. With a move
+   * of 1, the answer is how much of that ingredient each batch takes.
+   */
+  shift(priceMoves: ReadonlyMap<string, Exact>): Map<string, Exact> {
+    const uses = (this.uses ??= this.indexUses());
+    const shifts = new Map(priceMoves);
+    const usersOf = (id: string): string[] => uses.get(id)?.map((use) => use.recipeId) ?? [];
+    for (const id of inFlowOrder(priceMoves.keys(), usersOf)) {
+      const move = shifts.get(id) ?? ZERO;
+      uses.get(id)?.forEach(({ recipeId, amount }) => addTo(shifts, recipeId, move.mul(amount)));
+    }
+    for (const id of priceMoves.keys()) shifts.delete(id);
+    return shifts;
+  }
+
+  /** The base units of each ingredient bought for one batch, through all sub-recipes. */
+  shoppingList(recipeId: string): Map<string, Exact> {
+    const linesOf = (id: string): readonly Line[] => this.recipes.get(id)?.lines ?? [];
+    const subsOf = (id: string): string[] =>
+      linesOf(id).flatMap((line) => line.sub_recipe_id ?? []);
+    const batches = new Map([[recipeId, ONE]]);
+    const bought = new Map<string, Exact>();
+    for (const id of inFlowOrder([recipeId], subsOf)) {
+      for (const line of linesOf(id)) {
+        const amount = batches.has(id) && this.amountOf(line)?.mul(batches.get(id) ?? ZERO);
+        if (amount && line.sub_recipe_id) addTo(batches, line.sub_recipe_id, amount);
+        if (amount && line.ingredient_id) addTo(bought, line.ingredient_id, amount);
+      }
+    }
+    return bought;
+  }
+
+  /** Null where the unit does not convert, undefined where the book lacks what the line names. */
+  private amountOf(line: Line): Exact | null | undefined {
+    if (line.sub_recipe_id) {
+      const recipe = this.recipes.get(line.sub_recipe_id);
+      return recipe && batchAmount(line, recipe);
+    }
+    const ingredient = this.ingredients.get(line.ingredient_id ?? '');
+    return ingredient && boughtAmount(line, ingredient);
+  }
+
+  private indexUses(): Map<string, Use[]> {
+    const uses = new Map<string, Use[]>();
+    for (const { id, lines = [] } of this.recipes.values()) {
+      for (const line of lines) {
+        const use = { recipeId: id, amount: this.amountOf(line) ?? ZERO };
+        append(uses, line.sub_recipe_id ?? line.ingredient_id ?? '', use);
+      }
+    }
+    return uses;
+  }
+}

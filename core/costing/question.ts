@@ -1,0 +1,51 @@
+import { exact, toDecimal } from '../numbers/exact';
+import {
+  conversion,
+  convertibleUnits,
+  undefinedUnit,
+  type Measures,
+  type RecipeMeasures,
+} from '../units/convert';
+import { STANDARD_UNITS } from '../units/standard';
+
+/** The missing fact behind a conversion: "How much is one `unit`?", answered in `answerUnits`. */
+export interface SizeQuestion {
+  unit: string;
+  answerUnits: string[];
+}
+
+export function sizeQuestion(
+  from: string,
+  to: string,
+  item: Measures | RecipeMeasures,
+): SizeQuestion {
+  const unknown = undefinedUnit(from, to, item);
+  if (STANDARD_UNITS.has(unknown)) {
+    return { unit: unknown === 'ml' ? 'l' : unknown, answerUnits: convertibleUnits('g', {}) };
+  }
+  const known = conversion(from, unknown, item) ? to : from;
+  const first = STANDARD_UNITS.get(known)?.base;
+  const answerUnits = convertibleUnits(known, item).filter((unit) => unit !== 'batch');
+  return {
+    unit: unknown === 'batch' ? 'portion' : unknown,
+    answerUnits: answerUnits.sort((a, b) => Number(b === first) - Number(a === first)),
+  };
+}
+
+/** The item once it is known that one of `question.unit` is `qty` `unit`. */
+export function withAnswer<T extends Measures | RecipeMeasures>(
+  item: T,
+  question: SizeQuestion,
+  { qty, unit }: { qty: string; unit: string },
+): T {
+  if (question.unit === 'portion' && 'portions' in item) {
+    return { ...item, yield_qty: toDecimal(exact(qty).mul(item.portions)), yield_unit: unit };
+  }
+  const grams = conversion(unit, 'g', item)?.mul(qty);
+  if (grams && question.unit === 'piece') return { ...item, grams_per_piece: toDecimal(grams) };
+  if (grams && question.unit === 'l') return { ...item, grams_per_ml: toDecimal(grams.div(1000)) };
+  return {
+    ...item,
+    custom_units: [...(item.custom_units ?? []), { name: question.unit, qty, unit }],
+  };
+}

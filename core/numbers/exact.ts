@@ -1,0 +1,54 @@
+import Fraction from 'fraction.js';
+
+/** An exact fraction. Every quantity and amount of money is calculated as one. */
+export type Exact = Fraction;
+
+export const DECIMAL_PLACES = 12;
+
+/** From a decimal (`19.75`), a ratio (`83/200`) or a whole number. */
+export function exact(value: string | number): Exact {
+  return new Fraction(value);
+}
+
+export const ZERO = exact(0);
+export const ONE = exact(1);
+export const HUNDRED = exact(100);
+
+export function isZero(value: Exact): boolean {
+  return value.n === 0n;
+}
+
+export function sum(values: Iterable<Exact>): Exact {
+  let total = ZERO;
+  for (const value of values) total = total.add(value);
+  return total;
+}
+
+/** The lossless form in which an exact value is stored and sent. */
+export function toRatio(value: Exact): string {
+  return value.toFraction();
+}
+
+function withPoint(value: Exact, digits: bigint, places: number): string {
+  const text = digits.toString().padStart(places + 1, '0');
+  const sign = value.s < 0n && digits > 0n ? '-' : '';
+  return places === 0 ? sign + text : `${sign}${text.slice(0, -places)}.${text.slice(-places)}`;
+}
+
+const DECIMAL_SCALE = BigInt('1'.padEnd(DECIMAL_PLACES + 1, '0'));
+
+/** Cut after 12 places. Rounding the result for display gives what rounding the fraction gives. */
+export function toDecimal(value: Exact): string {
+  const text = withPoint(value, (value.n * DECIMAL_SCALE) / value.d, DECIMAL_PLACES);
+  return text.replace(/\.?0{1,12}$/, '');
+}
+
+export function toDecimalOrNull(value: Exact | null | undefined): string | null {
+  return value ? toDecimal(value) : null;
+}
+
+/** Rounded half up (away from zero), with exactly this many places. For display only. */
+export function toRounded(value: Exact, places: number): string {
+  const scale = BigInt('1'.padEnd(places + 1, '0'));
+  return withPoint(value, (2n * value.n * scale + value.d) / (2n * value.d), places);
+}
