@@ -1,0 +1,17 @@
+import { build } from 'esbuild';
+import manifest from './package.json' with { type: 'json' };
+
+// Our own code is bundled. Libraries stay in node_modules, with their native parts and data files.
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: { main: 'main.ts' },
+  outdir: '../dist/server',
+  outExtension: { '.js': '.mjs' },
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@brunoise/')),
+  logLevel: 'info',
+});

@@ -1,0 +1,15 @@
+import { column, table } from '../db/columns';
+
+export interface CostRecord {
+  recipe_id: string;
+  org_id: string;
+  exact_total_cost: string;
+  complete: boolean;
+}
+
+export const RecipeCosts = table<CostRecord>('recipe_costs', {
+  recipe_id: column.key,
+  org_id: column.uuid,
+  exact_total_cost: column.text,
+  complete: column.boolean,
+});

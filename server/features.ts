@@ -1,0 +1,42 @@
+import type { Contract } from '@brunoise/core/contract/index';
+import { accountJobs, accountRoutes } from './auth/routes';
+import { floorJobs, floorRoutes } from './floor/routes';
+import { haccpRoutes } from './haccp/routes';
+import type { Handlers } from './http/handlers';
+import { importJobs, importRoutes } from './imports/routes';
+import { ingredientRoutes } from './ingredients/routes';
+import type { Job } from './jobs/job';
+import { marginRoutes } from './margins/routes';
+import { clearUnusedFile } from './media/clearing';
+import { mediaRoutes } from './media/routes';
+import { organizationRoutes } from './organizations/routes';
+import { turnPrices } from './prices/turning';
+import { priceRoutes } from './prices/routes';
+import { recipeRoutes } from './recipes/routes';
+import { recipeSheetRoutes } from './recipeSheets/routes';
+import { supplierRoutes } from './suppliers/routes';
+import { systemRoutes } from './system/routes';
+
+export const handlers: Handlers<Contract> = {
+  ...systemRoutes,
+  ...accountRoutes,
+  ...organizationRoutes,
+  ...mediaRoutes,
+  ...ingredientRoutes,
+  ...priceRoutes,
+  ...supplierRoutes,
+  ...recipeRoutes,
+  ...recipeSheetRoutes,
+  ...marginRoutes,
+  ...importRoutes,
+  ...haccpRoutes,
+  ...floorRoutes,
+};
+
+export const jobs: Job<unknown>[] = [
+  turnPrices,
+  clearUnusedFile,
+  ...accountJobs,
+  ...importJobs,
+  ...floorJobs,
+];

@@ -1,0 +1,22 @@
+import nodemailer from 'nodemailer';
+import type { Settings } from '../settings';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
+  const transport = nodemailer.createTransport(SMTP_URL, { from: MAIL_FROM });
+  return {
+    async send(mail) {
+      await transport.sendMail(mail);
+    },
+  };
+}
