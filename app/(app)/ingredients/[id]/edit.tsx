@@ -1,0 +1,1 @@
+export { EditIngredientScreen as default } from '@/components/ingredients/IngredientEditor';

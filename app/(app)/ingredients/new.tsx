@@ -1,0 +1,1 @@
+export { NewIngredientScreen as default } from '@/components/ingredients/IngredientEditor';

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+/** On Today: how the menu stands against its targets. */
+export function MenuCard(): ReactNode {
+  return null;
+}

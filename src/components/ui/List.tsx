@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { colors, radius, space } from '@/theme/tokens';
+
+interface Props<T> {
+  items: readonly T[];
+  renderRow(item: T): ReactNode;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+}
+
+/** A list of any length, drawn as one card of rows. It scrolls itself: use `<Screen fixed>`. */
+export function List<T extends { id: string }>({
+  items,
+  renderRow,
+  header,
+  footer,
+  empty,
+}: Props<T>): ReactNode {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.first,
+            index === items.length - 1 && styles.last,
+          ]}
+        >
+          {index > 0 && <Divider bold />}
+          {renderRow(item)}
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.below}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.above}
+      ListEmptyComponent={empty}
+      contentContainerStyle={styles.below}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.ink,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  above: { paddingTop: space.md },
+  below: { paddingBottom: space.md },
+});

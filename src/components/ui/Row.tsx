@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space, type Tone } from '@/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string | null;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** A figure at the right. */
+  value?: string | null;
+  /** At the right, under the figure: a badge, or a button if the row itself takes no tap. */
+  trailing?: ReactNode;
+  tone?: Tone;
+  onPress?(): void;
+  /** Shown by default on a row that takes a tap and has nothing else at its right. */
+  chevron?: boolean;
+}
+
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  value,
+  trailing,
+  tone,
+  onPress,
+  chevron,
+}: Props): ReactNode {
+  const hasEnd = Boolean(value || trailing);
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} tone={tone} />}
+      <Column gap="none" grow>
+        <Text tone={tone}>{title}</Text>
+        {detail ? (
+          <Text kind="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      {hasEnd && (
+        <Column gap="xs" align="flex-end" style={styles.end}>
+          {value ? (
+            <Text kind="strong" align="right">
+              {value}
+            </Text>
+          ) : null}
+          {trailing}
+        </Column>
+      )}
+      {(chevron ?? (onPress && !hasEnd)) && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + space.xs,
+    minHeight: sizes.target + space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  end: { maxWidth: '55%' },
+});

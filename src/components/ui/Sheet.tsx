@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDesk } from '@/hooks/useDesk';
+import { colors, outline, radius, sizes, space } from '@/theme/tokens';
+import { IconButton } from './IconButton';
+import { Column, Inline } from './Layout';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** Tall, for content that scrolls itself. */
+  fixed?: boolean;
+}
+
+/** An outlined bottom sheet, and a dialog at a desk. It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, children, footer, fixed }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const desk = useDesk();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, desk && styles.centred]}>
+        <View
+          style={[
+            styles.sheet,
+            fixed && styles.tall,
+            { marginTop: top + space.lg, marginBottom: bottom + space.sm },
+          ]}
+        >
+          <Inline style={styles.header}>
+            <Text kind="heading" role="heading" aria-level={2} grow>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Inline>
+          {fixed ? (
+            <View style={[styles.content, styles.filling]}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.sm,
+    backgroundColor: colors.scrim,
+  },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    ...outline,
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.sheet,
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  tall: { flex: 1, maxHeight: 720 },
+  header: { padding: space.sm, paddingLeft: space.md },
+  content: { gap: space.md, padding: space.md, paddingTop: space.xs },
+  filling: { flex: 1, paddingBottom: 0 },
+  footer: { padding: space.md, paddingTop: space.sm },
+});

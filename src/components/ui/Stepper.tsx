@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { radius } from '@/theme/tokens';
+import { fonts, textStyles } from '@/theme/type';
+import { Field, fieldStyles, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+
+export interface StepperProps extends FieldProps {
+  value: number;
+  onChange(value: number): void;
+  least?: number;
+  most: number;
+}
+
+/** A whole number, stepped or typed. Anything else that is typed is dropped on leaving it. */
+export function Stepper({ value, onChange, least = 1, most, ...field }: StepperProps): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState<string | null>(null);
+  const { label } = field;
+  const type = (text: string): void => {
+    setTyped(text);
+    if (/^\d+$/.test(text) && Number(text) >= least && Number(text) <= most) onChange(Number(text));
+  };
+  const step = (by: number): void => {
+    setTyped(null);
+    onChange(value + by);
+  };
+  const unusable = Boolean(typed) && Number(typed) !== value;
+  return (
+    <Field {...field} error={unusable ? t('common.wholeNumber', { least, most }) : field.error}>
+      <View style={[fieldStyles.box, styles.pill]}>
+        <IconButton
+          icon="remove"
+          label={t('common.less', { label })}
+          disabled={value <= least}
+          onPress={() => step(-1)}
+        />
+        <TextInput
+          aria-label={label}
+          inputMode="numeric"
+          selectTextOnFocus
+          value={typed ?? String(value)}
+          onChangeText={type}
+          onBlur={() => setTyped(null)}
+          style={[fieldStyles.input, styles.figure]}
+        />
+        <IconButton
+          icon="add"
+          label={t('common.more', { label })}
+          disabled={value >= most}
+          onPress={() => step(1)}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { width: 160, maxWidth: '100%', borderRadius: radius.pill },
+  figure: {
+    padding: 0,
+    fontFamily: fonts.display,
+    fontSize: textStyles.heading.fontSize,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, space } from '@/theme/tokens';
+import { Inline } from './Layout';
+import type { Choice } from './Pills';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<T> {
+  tabs: readonly Choice<T>[];
+  value: T;
+  onChange(value: T): void;
+}
+
+export function TextTabs<T>({ tabs, value, onChange }: Props<T>): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+    >
+      <Inline gap="md" role="tablist">
+        {tabs.map((tab) => (
+          <Touchable
+            key={tab.label}
+            role="tab"
+            aria-selected={tab.value === value}
+            onPress={() => onChange(tab.value)}
+          >
+            <View style={[styles.tab, tab.value === value && styles.selected]}>
+              <Text tone={tab.value === value ? 'plain' : 'muted'} align="center">
+                {tab.label}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </Inline>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  tab: { paddingVertical: space.xs, borderBottomWidth: 2, borderColor: 'transparent' },
+  selected: { borderColor: colors.ink },
+});

@@ -1,0 +1,3 @@
+export interface FloorServices {}
+
+export const deviceFloorServices: FloorServices = {};

@@ -1,0 +1,3 @@
+export interface SignInServices {}
+
+export const deviceSignInServices: SignInServices = {};
