@@ -1,0 +1,3 @@
+import type { DemoKitchen } from './kitchen';
+
+export async function enrolTestLogins(_kitchen: DemoKitchen): Promise<void> {}
