@@ -1,0 +1,3 @@
+export function fakeFloor(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function fakeHaccp(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function fakeImports(_tables) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function fakeMargins(_tables) {
+  return {};
+}

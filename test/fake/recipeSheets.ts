@@ -1,0 +1,3 @@
+export function fakeRecipeSheets(_tables) {
+  return {};
+}
