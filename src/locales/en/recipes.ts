@@ -1,1 +1,7 @@
-export const recipes = {} as const;
+export const recipes = {
+  atLeast: 'at least {{cost}}',
+  atMost: 'at most {{margin}}',
+  incomplete: 'incomplete',
+  noPrice: 'no price',
+  belowTarget: '{{margin}}, below target',
+} as const;
