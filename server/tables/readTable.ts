@@ -1,0 +1,48 @@
+import { invalid } from '@brunoise/core/contract/errors';
+import { LIMITS } from '@brunoise/core/limits';
+import { readCsv } from './readCsv';
+import { readWorkbook } from './readWorkbook';
+import {
+  compareTables,
+  MOST_COLUMNS,
+  tooManyColumns,
+  tooManyRows,
+  type HeaderScore,
+  type Table,
+} from './table';
+
+export type { HeaderScore, Table, TableRow } from './table';
+
+const ZIP = '504b0304';
+/** The container of an old .xls, and of an .xlsx with a password. */
+const COMPOUND_FILE = 'd0cf11e0';
+
+/** Every sheet of a workbook that holds something, in its order, or the one table of a CSV. */
+export async function readTables(bytes: Buffer, score: HeaderScore): Promise<Table[]> {
+  const signature = bytes.toString('hex', 0, 4);
+  if (signature === COMPOUND_FILE) {
+    throw invalid(
+      'This is an old Excel file (.xls), or one with a password. Save it as a plain .xlsx or CSV.',
+    );
+  }
+  const sheets = signature === ZIP ? await readWorkbook(bytes, score) : [readCsv(bytes, score)];
+  const tables = sheets.filter(({ header, rows }) => header || rows.length > 0);
+  if (tables.length === 0) throw invalid('This file is empty.');
+  return tables;
+}
+
+/** Refuses tables that together are past the limits. */
+export function checkTables(tables: Table[]): void {
+  const rows = tables.flatMap((table) => table.rows);
+  if (rows.length > LIMITS.priceListRows) throw tooManyRows();
+  const headers = tables.flatMap(({ header }) => header ?? []);
+  if (rows.concat(headers).some(({ cells }) => cells.length > MOST_COLUMNS)) throw tooManyColumns();
+}
+
+/** The table in a CSV or an .xlsx: the delimiter or sheet under which a header scores best. */
+export async function readTable(bytes: Buffer, score: HeaderScore): Promise<Table> {
+  const tables = await readTables(bytes, score);
+  const table = tables.reduce((a, b) => (compareTables(a, b, score) > 0 ? b : a));
+  checkTables([table]);
+  return table;
+}

@@ -1,0 +1,80 @@
+import { invalid, Refusal, tooLarge } from '@brunoise/core/contract/errors';
+import { isAmbiguous } from '@brunoise/core/numbers/typed';
+import { strFromU8, unzipSync } from 'fflate';
+import readXlsx from 'read-excel-file/universal';
+import {
+  MOST_COLUMNS,
+  SHEET_ROWS,
+  tooManyColumns,
+  tooManyRows,
+  toRow,
+  toTable,
+  type HeaderScore,
+  type Table,
+} from './table';
+
+const MOST_UNPACKED_BYTES = 120 * 1024 * 1024;
+const MOST_CELLS = 10_000_000;
+const PLACED = /<(?:\w+:)?(?:c|row)\s[^<>]*?\br\s*=\s*["']([A-Z]*)([^"'<>]*)[^<>]*>/g;
+
+const plainDigits = new Intl.NumberFormat('en', {
+  useGrouping: false,
+  // A double holds 15 digits, of which a formula's rounding spoils the last.
+  maximumSignificantDigits: 14,
+});
+
+function tooBig(): Refusal {
+  return tooLarge('This workbook is too large to read. Save the sheet you need as CSV.');
+}
+
+/** The cells from A1 to the furthest filled one, for each of which the reader takes memory. */
+function areaOf(xml: string): number {
+  let [width, height] = [0, 0];
+  for (const [tag, letters = '', digits] of xml.matchAll(PLACED)) {
+    if (!(Number(digits) <= SHEET_ROWS)) throw tooManyRows();
+    if (!letters || tag.endsWith('/>')) continue;
+    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+    if (column > MOST_COLUMNS) throw tooManyColumns();
+    width = Math.max(width, column);
+    height = Math.max(height, Number(digits));
+  }
+  return width * height;
+}
+
+/** fflate, which the reader uses too, unpacks no more than the sizes that the archive declares. */
+function checkSize(bytes: Buffer): void {
+  let unpacked = 0;
+  const parts = unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      unpacked += originalSize;
+      if (unpacked > MOST_UNPACKED_BYTES) throw tooBig();
+      return name.endsWith('.xml');
+    },
+  });
+  const cells = Object.values(parts).reduce((sum, part) => sum + areaOf(strFromU8(part)), 0);
+  if (cells > MOST_CELLS) throw tooBig();
+}
+
+function cellText(value: unknown): string {
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
+  if (typeof value !== 'number') return String(value ?? '').replaceAll('\0', '');
+  if (Number.isSafeInteger(value)) return String(value);
+  const digits = plainDigits.format(value);
+  // 1.1250 cannot be taken for a thousand and more, as 1.125 can.
+  return isAmbiguous(digits) ? `${digits}0` : digits;
+}
+
+export async function readWorkbook(bytes: Buffer, score: HeaderScore): Promise<Table[]> {
+  let sheets;
+  try {
+    checkSize(bytes);
+    sheets = await readXlsx(new Blob([new Uint8Array(bytes)]));
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw invalid('This workbook is damaged. Save it again as .xlsx or CSV.');
+  }
+  return sheets.map(({ data }) => {
+    const rows = data.flatMap((values, index) => toRow(values.map(cellText), index + 1) ?? []);
+    return toTable('xlsx', rows, score);
+  });
+}
