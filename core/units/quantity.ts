@@ -14,7 +14,7 @@ const SPELLINGS: Record<string, string> = {
   dl: 'dl decilitre decilitres deciliter',
   l: 'l lt ltr ltrs litre litres liter liters litro litros',
   tsp: 'tsp tsps teaspoon teaspoons',
-  tbsp: 'tbsp tbsps tbs tablespoon tablespoons',
+  tbsp: 'tbsp tbsps tbs tbl tbls tblsp tablespoon tablespoons',
   fl_oz: 'fl_oz floz fluidounce fluidounces',
   cup: 'cup cups',
   pt: 'pt pint pints',
@@ -44,7 +44,7 @@ const FACTORS = new RegExp(
   String.raw`^${NUMBER_PATTERN}(?: ?[x×*] ?${NUMBER_PATTERN}){0,3}(?!\d)`,
   'i',
 );
-const WORD = /^ ?(fl\.? ?oz|fluid ounces?|[\p{L}_]+)\.?(?![\p{L}'’-])/iu;
+const WORD = /^ ?(fl\.? ?oz|fluid ounces?|[\p{L}_]+)\.?(?![\p{L}'’]|-\p{L})/iu;
 
 export interface Quantity {
   /** The factors multiplied. Null where one is ambiguous and no decimal mark settles it. */
