@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/ui/Layout';
+import { ScrollerContext } from '@/components/ui/Reorderable';
 import { useDesk } from '@/hooks/useDesk';
 import { colors, readable, space } from '@/theme/tokens';
 import { Header, type HeaderProps } from './Header';
@@ -16,6 +18,7 @@ interface Props extends HeaderProps {
 
 export function Screen({ children, footer, fixed, ...header }: Props): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const scroller = useAnimatedRef<ScrollView>();
   const aboveTabBar = !useDesk() && header.tab;
   const safe = {
     paddingTop: top,
@@ -32,11 +35,12 @@ export function Screen({ children, footer, fixed, ...header }: Props): ReactNode
         </Column>
       ) : (
         <ScrollView
+          ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[readable, styles.scrolling]}
         >
-          {children}
+          <ScrollerContext value={scroller}>{children}</ScrollerContext>
         </ScrollView>
       )}
       {footer && (

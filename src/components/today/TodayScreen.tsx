@@ -7,6 +7,7 @@ import { MenuCard } from '@/components/margins/MenuCard';
 import { MiseCard } from '@/components/mise/MiseCard';
 import { QueueCard } from '@/components/queue/QueueCard';
 import { Screen } from '@/components/shell/Screen';
+import { Column } from '@/components/ui/Layout';
 import { useIdentity } from '@/hooks/useIdentity';
 
 export function TodayScreen(): ReactNode {
@@ -18,12 +19,14 @@ export function TodayScreen(): ReactNode {
       title={t('shell.places.today')}
       subtitle={`${location.name} · ${member.display_name}`}
     >
-      <QueueCard />
-      <ChecksCard />
-      <MiseCard />
-      {leads && <AlertsCard />}
-      {leads && <MenuCard />}
-      <CookCard />
+      <Column>
+        <QueueCard />
+        <ChecksCard />
+        <MiseCard />
+        {leads && <AlertsCard />}
+        {leads && <MenuCard />}
+        <CookCard />
+      </Column>
     </Screen>
   );
 }
