@@ -1,3 +1,4 @@
+import { alertCalls } from './alerts';
 import type { Calls } from './call';
 
-export const marginCalls = {} as const satisfies Calls;
+export const marginCalls = { ...alertCalls } as const satisfies Calls;

@@ -1,7 +1,7 @@
 import { append, byId } from '../collections';
 import { exact, ONE, ZERO, type Exact } from '../numbers/exact';
 import type { RecipeMeasures } from '../units/convert';
-import { batchAmount, boughtAmount, type Line, type MeasuredIngredient } from './line';
+import { batchAmount, boughtAmount, itemOf, type Line, type MeasuredIngredient } from './line';
 
 export interface BookIngredient extends MeasuredIngredient {
   id: string;
@@ -32,7 +32,8 @@ export interface LineCost {
 
 interface Use {
   recipeId: string;
-  amount: Exact;
+  line: Line;
+  amount: Exact | null;
 }
 
 function addTo(totals: Map<string, Exact>, id: string, amount: Exact): void {
@@ -115,21 +116,26 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
     return { cost: price?.mul(amount) ?? ZERO, amount, gap: price ? null : 'price' };
   }
 
+  /** These ingredients or recipes, and every recipe that uses one, each before its users. */
+  above(ids: Iterable<string>): string[] {
+    return inFlowOrder(ids, (id) => this.usesOf(id).map((use) => use.recipeId));
+  }
+
   /**
    * How much each batch's cost moves when prices per base unit move by these amounts. Cost is
    * linear in prices, so only the lines that lead to a moved ingredient are worked. With a move
    * of 1, the answer is how much of that ingredient each batch takes.
    */
-  shift(priceMoves: ReadonlyMap<string, Exact>): Map<string, Exact> {
-    const uses = (this.uses ??= this.indexUses());
-    const shifts = new Map(priceMoves);
-    const usersOf = (id: string): string[] => uses.get(id)?.map((use) => use.recipeId) ?? [];
-    for (const id of inFlowOrder(priceMoves.keys(), usersOf)) {
-      const move = shifts.get(id) ?? ZERO;
-      uses.get(id)?.forEach(({ recipeId, amount }) => addTo(shifts, recipeId, move.mul(amount)));
+  *shift(priceMoves: ReadonlyMap<string, Exact>): Generator<[recipeId: string, move: Exact]> {
+    const moves = new Map(priceMoves);
+    for (const id of this.above(priceMoves.keys())) {
+      const move = moves.get(id) ?? ZERO;
+      for (const use of this.usesOf(id)) {
+        use.amount ??= this.amountOf(use.line) ?? ZERO;
+        addTo(moves, use.recipeId, move.mul(use.amount));
+      }
+      if (!priceMoves.has(id)) yield [id, move];
     }
-    for (const id of priceMoves.keys()) shifts.delete(id);
-    return shifts;
   }
 
   /** The base units of each ingredient bought for one batch, through all sub-recipes. */
@@ -159,14 +165,13 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
     return ingredient && boughtAmount(line, ingredient);
   }
 
-  private indexUses(): Map<string, Use[]> {
-    const uses = new Map<string, Use[]>();
-    for (const { id, lines = [] } of this.recipes.values()) {
-      for (const line of lines) {
-        const use = { recipeId: id, amount: this.amountOf(line) ?? ZERO };
-        append(uses, line.sub_recipe_id ?? line.ingredient_id ?? '', use);
+  private usesOf(id: string): Use[] {
+    if (!this.uses) {
+      this.uses = new Map();
+      for (const { id: recipeId, lines = [] } of this.recipes.values()) {
+        for (const line of lines) append(this.uses, itemOf(line), { recipeId, line, amount: null });
       }
     }
-    return uses;
+    return this.uses.get(id) ?? [];
   }
 }

@@ -11,6 +11,11 @@ export interface Line {
   as_bought?: boolean;
 }
 
+/** The id of the ingredient or recipe that a line names. */
+export function itemOf(line: Line): string {
+  return line.sub_recipe_id ?? line.ingredient_id ?? '';
+}
+
 export interface MeasuredIngredient extends Measures {
   base_unit: BaseUnit;
   yield_pct: string;

@@ -1,3 +1,4 @@
+import type { Standing } from '@brunoise/core/margins/standing';
 import { column, table } from '../db/columns';
 
 export interface CostRecord {
@@ -5,6 +6,8 @@ export interface CostRecord {
   org_id: string;
   exact_total_cost: string;
   complete: boolean;
+  /** Null for a sub-recipe. */
+  standing: Standing | null;
 }
 
 export const RecipeCosts = table<CostRecord>('recipe_costs', {
@@ -12,4 +15,5 @@ export const RecipeCosts = table<CostRecord>('recipe_costs', {
   org_id: column.uuid,
   exact_total_cost: column.text,
   complete: column.boolean,
+  standing: column.text,
 });

@@ -1,45 +1,46 @@
 import assert from 'node:assert';
-import { distinct } from '@brunoise/core/collections';
-import { Book, type BookRecipe } from '@brunoise/core/costing/book';
+import { Book, type Cost } from '@brunoise/core/costing/book';
+import { earningsOf, type Earnings } from '@brunoise/core/costing/earnings';
+import type { CostedRecipe } from '@brunoise/core/margins/reach';
+import { standingOf } from '@brunoise/core/margins/standing';
 import { toRatio } from '@brunoise/core/numbers/exact';
-import { insertRows, rows } from '../db/sql';
-import { findIngredients } from '../ingredients/read';
-import { linesOf, recipesAbove, type Sources } from '../recipes/graph';
+import { insertRows } from '../db/sql';
+import { recipesAbove, type Sources } from '../recipes/graph';
 import { mapInSlices } from '../slices';
 import type { Work } from '../work';
-import { RecipeCosts } from './entities';
+import { RecipeCosts, type CostRecord } from './entities';
+import { openRecipes } from './open';
 
-/** A book that costs these recipes from their lines, and takes the others' stored costs as settled. */
-async function openBook(work: Work, recipeIds: string[]): Promise<Book> {
-  const lines = await linesOf(work, recipeIds);
-  const allLines = [...lines.values()].flat();
-  const recipes = await rows<BookRecipe>(
-    work.db,
-    `SELECT id, yield_qty, yield_unit, portions, grams_per_piece, grams_per_ml, custom_units, c.*
-     FROM recipes r LEFT JOIN LATERAL (
-       SELECT exact_total_cost, complete FROM recipe_costs WHERE recipe_id = r.id LIMIT 1
-     ) c ON true
-     WHERE id = ANY ($1)`,
-    [distinct([...recipeIds, ...allLines.map((line) => line.sub_recipe_id)])],
-  );
-  const open = new Set(recipeIds);
-  return new Book({
-    ingredients: await findIngredients(work, distinct(allLines.map((line) => line.ingredient_id))),
-    recipes: recipes.map((recipe) =>
-      open.has(recipe.id) ? { ...recipe, lines: lines.get(recipe.id) ?? [] } : recipe,
-    ),
+interface Costing {
+  recipes: readonly CostedRecipe[];
+  costOf(recipe: CostedRecipe): Cost;
+  earningsOf(recipe: CostedRecipe): Earnings;
+}
+
+export async function storeCosts(work: Work, costing: Costing): Promise<void> {
+  assert(work.effect === 'costing', "Costs change only under the organization's lock.");
+  const records = await mapInSlices(costing.recipes, (recipe): CostRecord => {
+    const { total, complete } = costing.costOf(recipe);
+    return {
+      recipe_id: recipe.id,
+      org_id: work.orgId,
+      exact_total_cost: toRatio(total),
+      complete,
+      standing: recipe.type === 'dish' ? standingOf(costing.earningsOf(recipe)) : null,
+    };
   });
+  await insertRows(work.db, RecipeCosts, records, ['recipe_id']);
 }
 
 /** Stores fresh costs for everything that the changed recipes and ingredients reach. */
 export async function recost(work: Work, changed: Sources): Promise<void> {
-  assert(work.effect === 'costing', "Costs change only under the organization's lock.");
   const affected = await recipesAbove(work, changed);
   if (affected.length === 0) return;
-  const book = await openBook(work, affected);
-  const costs = await mapInSlices(affected, (recipe_id) => {
-    const { total, complete } = book.costOf(recipe_id);
-    return { recipe_id, org_id: work.orgId, exact_total_cost: toRatio(total), complete };
+  const contents = await openRecipes(work, affected);
+  const book = new Book(contents);
+  await storeCosts(work, {
+    recipes: contents.recipes.filter((recipe) => 'lines' in recipe),
+    costOf: ({ id }) => book.costOf(id),
+    earningsOf: (recipe) => earningsOf(recipe, book.costOf(recipe.id)),
   });
-  await insertRows(work.db, RecipeCosts, costs, ['recipe_id']);
 }

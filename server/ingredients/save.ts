@@ -4,6 +4,8 @@ import type { Ingredient, IngredientInput } from '@brunoise/core/contract/ingred
 import { conversion, undefinedUnit } from '@brunoise/core/units/convert';
 import { recost } from '../costing/recost';
 import { insertRows, rows } from '../db/sql';
+import { reviewAlertsOfIngredient } from '../margins/alerts/review';
+import { keepIngredientVersions } from '../margins/versions';
 import { recordPrices } from '../prices/ledger';
 import type { Work } from '../work';
 import { Ingredients } from './entities';
@@ -27,6 +29,10 @@ export async function createIngredients(
     work.db,
     Ingredients,
     inputs.map((input) => ({ ...input, ...stamp })),
+  );
+  await keepIngredientVersions(
+    work,
+    inputs.map((input) => ({ ...input, exact_price_per_base: null })),
   );
   await recordNewPrices(work, inputs);
 }
@@ -72,7 +78,10 @@ export async function updateIngredient(
     { id },
     { ...fields, revision: revision + 1, updated_at: work.now.toISOString() },
   );
+  const saved = await getIngredient(work, id);
+  await keepIngredientVersions(work, [saved]);
   await recost(work, { ingredientIds: [id] });
+  await reviewAlertsOfIngredient(work, saved);
   await recordNewPrices(work, [{ ...input, id }]);
   return getIngredient(work, id);
 }

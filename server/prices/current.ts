@@ -1,41 +1,84 @@
-import { Any } from 'typeorm';
-import { recost } from '../costing/recost';
-import { insertRows, rows } from '../db/sql';
+import type { Ingredient } from '@brunoise/core/contract/ingredients';
+import { ingredientFigures } from '@brunoise/core/costing/figures';
+import type { PackPrice } from '@brunoise/core/costing/line';
+import { storeCosts } from '../costing/recost';
+import { reprice, type Repricing } from '../costing/reprice';
+import { rows } from '../db/sql';
+import { findIngredients } from '../ingredients/read';
+import { raiseAlerts } from '../margins/alerts/raise';
+import { keepIngredientVersions } from '../margins/versions';
 import type { Work } from '../work';
 import { priceDay } from './day';
-import { CurrentPrices } from './entities';
 
-/**
- * Makes each ingredient's current price the entry with the latest date that has come, on a tie the
- * later one, and recosts what that moves.
- */
-export async function refreshCurrentPrices(
-  work: Work,
-  ingredientIds: readonly string[],
-): Promise<void> {
-  const { today } = await priceDay(work);
-  const moves = await rows<{ ingredient_id: string; entry_id: string | null }>(
+type DueEntries = Map<string, (PackPrice & { id: string }) | null>;
+
+interface PriceChange extends Repricing {
+  /** As they were before. */
+  ingredients: Ingredient[];
+  /** The entries that have become current. */
+  entryIds: string[];
+}
+
+/** The entry that should be current, for each ingredient where another one is. */
+async function findDue(work: Work, ingredientIds: readonly string[]): Promise<DueEntries> {
+  const found = await rows<PackPrice & { ingredient_id: string; id: string | null }>(
     work.db,
-    `SELECT i.id AS ingredient_id, due.id AS entry_id
+    `SELECT i.id AS ingredient_id, due.*
      FROM unnest($1::uuid[]) AS i (id)
      LEFT JOIN LATERAL (
-       SELECT id FROM price_entries
+       SELECT id, price, qty, unit FROM price_entries
        WHERE ingredient_id = i.id AND effective_on <= $2 AND NOT offer AND voided_at IS NULL
        ORDER BY effective_on DESC, seq DESC LIMIT 1
      ) due ON true
      WHERE due.id IS DISTINCT FROM (SELECT entry_id FROM current_prices WHERE ingredient_id = i.id)`,
-    [ingredientIds, today],
+    [ingredientIds, (await priceDay(work)).today],
   );
-  if (moves.length === 0) return;
+  return new Map(
+    found.map(({ ingredient_id, id, ...pack }) => [ingredient_id, id ? { id, ...pack } : null]),
+  );
+}
 
-  const moved = moves.map((move) => move.ingredient_id);
-  await work.db.delete(CurrentPrices, { ingredient_id: Any(moved) });
-  await insertRows(
-    work.db,
-    CurrentPrices,
-    moves.flatMap(({ ingredient_id, entry_id }) =>
-      entry_id ? { ingredient_id, entry_id, org_id: work.orgId } : [],
-    ),
+async function makeCurrent(work: Work, ingredientIds: string[], entryIds: string[]): Promise<void> {
+  await work.db.query('DELETE FROM current_prices WHERE ingredient_id = ANY ($1)', [ingredientIds]);
+  await work.db.query(
+    `WITH marked AS (
+       UPDATE price_entries SET was_current = true WHERE id = ANY ($1)
+       RETURNING ingredient_id, org_id, id
+     )
+     INSERT INTO current_prices (ingredient_id, org_id, entry_id) SELECT * FROM marked`,
+    [entryIds],
   );
-  await recost(work, { ingredientIds: moved });
+}
+
+/**
+ * Makes each ingredient's current price the entry with the latest date that has come, on a tie the
+ * later one, and recosts what that moves. Null if nothing moves.
+ */
+export async function moveCurrentPrices(
+  work: Work,
+  ingredientIds: readonly string[],
+): Promise<PriceChange | null> {
+  const due = await findDue(work, ingredientIds);
+  if (due.size === 0) return null;
+  const entryIds = [...due.values()].flatMap((entry) => entry?.id ?? []);
+  const ingredients = await findIngredients(work, [...due.keys()]);
+  const repriced = ingredients.map((ingredient) => ({
+    ...ingredient,
+    ...ingredientFigures(ingredient, due.get(ingredient.id) ?? null),
+  }));
+
+  const { before, after } = await reprice(work, ingredients, repriced);
+  await makeCurrent(work, [...due.keys()], entryIds);
+  await keepIngredientVersions(work, repriced);
+  await storeCosts(work, after);
+  return { before, after, ingredients, entryIds };
+}
+
+/** Moves the current prices, and alerts about those that rose. */
+export async function refreshCurrentPrices(
+  work: Work,
+  ingredientIds: readonly string[],
+): Promise<void> {
+  const change = await moveCurrentPrices(work, ingredientIds);
+  if (change) await raiseAlerts(work, change.ingredients, change.entryIds, change);
 }

@@ -6,8 +6,9 @@ import { conversion, undefinedUnit } from '@brunoise/core/units/convert';
 import { Any, IsNull } from 'typeorm';
 import { insertRows } from '../db/sql';
 import { Ingredients } from '../ingredients/entities';
+import { reviewAlertsOfVoided } from '../margins/alerts/review';
 import type { Work } from '../work';
-import { refreshCurrentPrices } from './current';
+import { moveCurrentPrices, refreshCurrentPrices } from './current';
 import { priceDay } from './day';
 import { PriceEntries, type PriceRecord } from './entities';
 import { turnPricesOn } from './turning';
@@ -67,10 +68,14 @@ export async function recordPrices(
   return entries;
 }
 
-/** Voids entries as one change. They stay visible in the ledger. */
+/** Voids entries as one change, which withdraws their alerts and raises none. They stay visible. */
 export async function voidPrices(work: Work, entryIds: readonly string[]): Promise<void> {
   const live = { id: Any(entryIds), voided_at: IsNull() };
   const entries = await work.db.findBy(PriceEntries, live);
+  const ingredientIds = distinct(entries.map((entry) => entry.ingredient_id));
+  // A price that came due moments ago, before its job has run, must not slip in without its alert.
+  await refreshCurrentPrices(work, ingredientIds);
   await work.db.update(PriceEntries, live, { voided_at: work.now.toISOString() });
-  await refreshCurrentPrices(work, distinct(entries.map((entry) => entry.ingredient_id)));
+  await moveCurrentPrices(work, ingredientIds);
+  await reviewAlertsOfVoided(work, entryIds);
 }

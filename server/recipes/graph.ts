@@ -1,5 +1,6 @@
 import { groupBy } from '@brunoise/core/collections';
 import type { RecipeLine } from '@brunoise/core/contract/recipes';
+import type { Line } from '@brunoise/core/costing/line';
 import { rows } from '../db/sql';
 import type { Work } from '../work';
 
@@ -57,6 +58,20 @@ export async function linesOf(
     `SELECT recipe_id, ingredient_id, sub_recipe_id, qty, unit, as_bought, note
      FROM recipe_lines WHERE recipe_id = ANY ($1) ORDER BY recipe_id, position`,
     [recipeIds],
+  );
+  return groupBy(lines, (line) => line.recipe_id);
+}
+
+/** The lines that lead to one of these ingredients, directly or through recipes, by their recipe. */
+export async function linesLeadingTo(
+  work: Work,
+  ingredientIds: readonly string[],
+): Promise<Map<string, Line[]>> {
+  const lines = await rows<Line & { recipe_id: string }>(
+    work.db,
+    `SELECT recipe_id, ingredient_id, sub_recipe_id, qty, unit, as_bought
+     FROM recipe_lines WHERE ingredient_id = ANY ($1) OR sub_recipe_id = ANY ($2)`,
+    [ingredientIds, await recipesAbove(work, { ingredientIds })],
   );
   return groupBy(lines, (line) => line.recipe_id);
 }

@@ -2,9 +2,12 @@ import { byId } from '@brunoise/core/collections';
 import { invalid, notFound, staleRevision } from '@brunoise/core/contract/errors';
 import type { Recipe, RecipeInput } from '@brunoise/core/contract/recipes';
 import { menuTermsOf } from '@brunoise/core/costing/menuTerms';
+import { isRepriced } from '@brunoise/core/margins/causes';
 import { Any } from 'typeorm';
 import { recost } from '../costing/recost';
 import { insertRows } from '../db/sql';
+import { keepPricings } from '../margins/pricings';
+import { keepRecipeVersions } from '../margins/versions';
 import { attachPhoto } from '../media/service';
 import { getSettings, updateSettings } from '../organizations/settings';
 import type { Work } from '../work';
@@ -45,6 +48,7 @@ async function writeRecipes(work: Work, saves: readonly RecipeSave[]): Promise<v
       lines.map((line, position) => ({ ...line, recipe_id: id, position, org_id })),
     ),
   );
+  await keepRecipeVersions(work, saves);
 }
 
 async function writeMenuTerms(
@@ -59,6 +63,11 @@ async function writeMenuTerms(
     org_id: work.orgId,
   }));
   await insertRows(work.db, RecipeTerms, terms, ['recipe_id']);
+  await keepPricings(
+    work,
+    saves,
+    terms.filter((now) => isRepriced(before.get(now.recipe_id), now)),
+  );
 
   const firstWithVat = terms.find(
     ({ selling_price }, index) => Number(selling_price) > 0 && saves[index]?.vat_pct,

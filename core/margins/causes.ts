@@ -1,0 +1,81 @@
+import { distinct } from '../collections';
+import type { Book, BookIngredient } from '../costing/book';
+import type { MenuPrice } from '../costing/earnings';
+import { exact, isZero, ZERO, type Exact } from '../numbers/exact';
+import { conversion } from '../units/convert';
+
+export interface NamedIngredient extends BookIngredient {
+  name: string;
+}
+
+export interface Cause {
+  ingredient: NamedIngredient;
+  kind: 'price' | 'quantity';
+  /** What it adds to the cost of a portion. */
+  amount: Exact;
+  /** The price per base unit, or the base units bought for a portion. Null where not known. */
+  from: Exact | null;
+  to: Exact | null;
+}
+
+/** Whether a save sets a menu price, from which the causes of a cost's change are then counted. */
+export function isRepriced(before: MenuPrice | undefined, now: MenuPrice): boolean {
+  const price = exact(now.selling_price ?? 0);
+  if (!before || !price.equals(before.selling_price ?? 0)) return true;
+  return !isZero(price) && before.price_includes_vat !== now.price_includes_vat;
+}
+
+function boughtPerPortion(book: Book, recipeId: string): Map<string, Exact> {
+  const portions = book.recipes.get(recipeId)?.portions ?? 1;
+  return new Map([...book.shoppingList(recipeId)].map(([id, qty]) => [id, qty.div(portions)]));
+}
+
+/**
+ * Splits the change in a portion's cost between two books by ingredient, the largest part first.
+ * A price's part is its change times today's quantity, and a quantity's part is its change times
+ * the old price. What is unknown counts as 0, as it does in the cost, so the parts add up exactly.
+ */
+export function causesOfChange(
+  recipeId: string,
+  then: Book<NamedIngredient>,
+  now: Book<NamedIngredient>,
+): Cause[] {
+  const boughtThen = boughtPerPortion(then, recipeId);
+  const boughtNow = boughtPerPortion(now, recipeId);
+
+  const causesOf = (id: string): Cause[] => {
+    const ingredient = (now.ingredients.get(id) ?? then.ingredients.get(id))!;
+    const earlier = then.ingredients.get(id) ?? ingredient;
+    // The base unit may have changed. This many of the old one make one of today's.
+    const scale =
+      conversion(ingredient.base_unit, earlier.base_unit, ingredient) ??
+      conversion(ingredient.base_unit, earlier.base_unit, earlier);
+
+    const [oldQty, qty] = [boughtThen.get(id) ?? ZERO, boughtNow.get(id) ?? ZERO];
+    const price = now.priceOf(id);
+    // An addition that had no price back then did not become dearer: all of it is quantity.
+    const oldPrice = (scale && then.priceOf(id)?.mul(scale)) ?? (isZero(oldQty) ? price : null);
+    const atOldPrice = qty.mul(oldPrice ?? ZERO);
+    return [
+      {
+        ingredient,
+        kind: 'price',
+        amount: qty.mul(price ?? ZERO).sub(atOldPrice),
+        from: oldPrice,
+        to: price,
+      },
+      {
+        ingredient,
+        kind: 'quantity',
+        amount: atOldPrice.sub(oldQty.mul(then.priceOf(id) ?? ZERO)),
+        from: scale && oldQty.div(scale),
+        to: qty,
+      },
+    ];
+  };
+
+  return distinct([...boughtNow.keys(), ...boughtThen.keys()])
+    .flatMap(causesOf)
+    .filter(({ amount }) => !isZero(amount))
+    .sort((a, b) => b.amount.abs().compare(a.amount.abs()));
+}
