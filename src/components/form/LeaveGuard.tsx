@@ -7,7 +7,9 @@ import { DiscardSheet } from '@/components/ui/ConfirmSheet';
 /** Asks before a screen is left with something typed. A save may leave while it is submitting. */
 export function LeaveGuard<Values extends FieldValues, Out>({
   control,
+  onDiscard,
 }: {
+  onDiscard?(): void;
   control: Control<Values, unknown, Out>;
 }): ReactNode {
   const navigation = useNavigation();
@@ -18,7 +20,13 @@ export function LeaveGuard<Values extends FieldValues, Out>({
   );
   return (
     held && (
-      <DiscardSheet onConfirm={() => navigation.dispatch(held)} onClose={() => setHeld(null)} />
+      <DiscardSheet
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(held);
+        }}
+        onClose={() => setHeld(null)}
+      />
     )
   );
 }

@@ -9,14 +9,19 @@ import { questionAbout, type PriceForm } from './usePriceForm';
 export function PriceFields({
   form,
   ingredient,
+  onSubmit,
 }: {
+  onSubmit?(): void;
   form: PriceForm;
   ingredient: Ingredient;
 }): ReactNode {
   const question = questionAbout(useWatch({ control: form.control, name: 'unit' }), ingredient);
   return (
     <FormProvider {...form}>
-      <PackPriceFields ownUnits={ingredient.custom_units.map(({ name }) => name)} />
+      <PackPriceFields
+        onSubmit={onSubmit}
+        ownUnits={ingredient.custom_units.map(({ name }) => name)}
+      />
       {question && <SizeFields question={question} />}
     </FormProvider>
   );

@@ -10,6 +10,7 @@ interface Props<T> {
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
+  onEndReached?(): void;
 }
 
 /** A list of any length, drawn as one card of rows. It scrolls itself: use `<Screen fixed>`. */
@@ -19,6 +20,7 @@ export function List<T extends { id: string }>({
   header,
   footer,
   empty,
+  onEndReached,
 }: Props<T>): ReactNode {
   return (
     <FlashList
@@ -41,6 +43,7 @@ export function List<T extends { id: string }>({
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.above}
       ListEmptyComponent={empty}
+      onEndReached={onEndReached}
       contentContainerStyle={styles.below}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

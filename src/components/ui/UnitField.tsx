@@ -20,7 +20,7 @@ export interface UnitFieldProps extends FieldProps {
   only?: readonly string[];
 }
 
-function UnitSheet({
+export function UnitSheet({
   label,
   value,
   onChange,
