@@ -1,3 +1,4 @@
+import { calendarCalls } from './calendar';
 import type { Calls } from './call';
 
-export const haccpCalls = {} as const satisfies Calls;
+export const haccpCalls = { ...calendarCalls } as const satisfies Calls;
