@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/components/shell/Mishaps';
+export { RecipesScreen as default } from '@/components/recipes/list/RecipesScreen';

@@ -14,26 +14,38 @@ import { useAmendRecipe } from '@/hooks/useRecipes';
 import { useZodForm } from '@/hooks/useZodForm';
 import { PriceFields } from './PriceFields';
 import { SizeFields } from './SizeFields';
-import { usePriceForm } from './usePriceForm';
+import { usePriceForm, type PriceForm } from './usePriceForm';
 
-/** Asks for a missing price where it is missed, and saves it. */
-export function AskPrice({ ingredient }: { ingredient: Ingredient }): ReactNode {
+interface PriceQuestionProps {
+  name: string;
+  control: PriceForm['control'];
+  onSubmit(): void;
+  /** The price's fields. */
+  children: ReactNode;
+}
+
+export function PriceQuestion({ name, children, ...submit }: PriceQuestionProps): ReactNode {
   const { t } = useTranslation();
-  const form = usePriceForm(ingredient);
   return (
     <Notice
       tone="pending"
-      title={t('ingredients.ask.price', { name: ingredient.name })}
+      title={t('ingredients.ask.price', { name })}
       message={t('ingredients.ask.priceHint')}
     >
-      <PriceFields form={form} ingredient={ingredient} />
-      <Submit
-        kind="outline"
-        control={form.control}
-        submitLabel={t('ingredients.ask.savePrice')}
-        onSubmit={form.submit(form.record)}
-      />
+      {children}
+      <Submit kind="outline" submitLabel={t('ingredients.ask.savePrice')} {...submit} />
     </Notice>
+  );
+}
+
+/** Asks for a missing price where it is missed, and saves it. */
+export function AskPrice({ ingredient }: { ingredient: Ingredient }): ReactNode {
+  const form = usePriceForm(ingredient);
+  const save = form.submit(form.record);
+  return (
+    <PriceQuestion name={ingredient.name} control={form.control} onSubmit={save}>
+      <PriceFields form={form} ingredient={ingredient} onSubmit={save} />
+    </PriceQuestion>
   );
 }
 
@@ -67,7 +79,7 @@ export function AskConversion({
       message={t('ingredients.ask.sizeHint', { name: item.name, unit: format.unit(unit) })}
     >
       <FormProvider {...form}>
-        <SizeFields question={question} />
+        <SizeFields question={question} onSubmit={save} />
       </FormProvider>
       <Submit
         kind="outline"

@@ -7,7 +7,13 @@ import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 
 /** "What does one bunch weigh?", answered into `size` of the form above. */
-export function SizeFields({ question }: { question: SizeQuestion }): ReactNode {
+export function SizeFields({
+  question,
+  onSubmit,
+}: {
+  question: SizeQuestion;
+  onSubmit?(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<{ size: { qty: string; unit: string } }>();
   const [likeliest = 'g'] = question.answerUnits;
@@ -21,7 +27,14 @@ export function SizeFields({ question }: { question: SizeQuestion }): ReactNode 
         {label}
       </Text>
       <Inline align="flex-start">
-        <FormNumber grow hideLabel control={control} name="size.qty" label={label} />
+        <FormNumber
+          grow
+          hideLabel
+          control={control}
+          name="size.qty"
+          label={label}
+          onSubmitEditing={onSubmit}
+        />
         <FormUnit
           grow
           hideLabel

@@ -12,7 +12,7 @@ import { useZodForm, type ZodForm } from '@/hooks/useZodForm';
 import { i18n } from '@/locales/i18n';
 
 /** A price, with the size of its unit where the ingredient does not know that yet. */
-const sizedPrice = priceInput.extend({ size: quantityInput.nullable() });
+export const sizedPrice = priceInput.extend({ size: quantityInput.nullable() });
 export type PriceValues = z.input<typeof sizedPrice>;
 type SizedPrice = z.output<typeof sizedPrice>;
 

@@ -1,0 +1,69 @@
+import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type AnimatedRef } from 'react-native-reanimated';
+import { space } from '@/theme/tokens';
+
+export type ScrollRef = AnimatedRef<Animated.ScrollView>;
+
+const RevealContext = createContext<((view: View) => void) | null>(null);
+
+interface InViewProps {
+  /** Scrolls each time this changes to something truthy. */
+  when: unknown;
+  children: ReactNode;
+}
+
+/** Brings its content into view, above the cost bar and the keyboard, by the shortest way. */
+export function InView({ when, children }: InViewProps): ReactNode {
+  const reveal = useContext(RevealContext);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (when && view.current) reveal?.(view.current);
+  }, [reveal, when]);
+  return (
+    <View ref={view} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
+export function EditorScroll({
+  scrollRef,
+  children,
+}: {
+  scrollRef: ScrollRef;
+  children: ReactNode;
+}): ReactNode {
+  const content = useRef<View>(null);
+  const seen = useRef({ top: 0, height: 0 });
+  const reveal = useCallback(
+    (view: View) => {
+      if (!content.current) return;
+      view.measureLayout(content.current, (_left, top, _width, height) => {
+        const bottomInView = top + height + space.sm - seen.current.height;
+        const y = Math.min(top - space.sm, Math.max(seen.current.top, bottomInView));
+        if (y !== seen.current.top) scrollRef.current?.scrollTo({ y });
+      });
+    },
+    [scrollRef],
+  );
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => void (seen.current.top = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => void (seen.current.height = nativeEvent.layout.height)}
+      style={styles.scroll}
+    >
+      <View ref={content} collapsable={false} style={styles.content}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { marginHorizontal: -space.md },
+  content: { gap: space.lg, padding: space.md, paddingTop: 0 },
+});

@@ -1,0 +1,95 @@
+import { Refusal } from '@brunoise/core/contract/errors';
+import type { Recipe } from '@brunoise/core/contract/recipes';
+import { blankDraft, draftOf } from '@brunoise/core/recipes/draft';
+import { Pantry } from '@brunoise/core/recipes/pantry';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/shell/Screen';
+import { Loaded, together, type Loading } from '@/components/ui/Loaded';
+import { useIngredients } from '@/hooks/useIngredients';
+import { keptDraft } from '@/hooks/useRecipeDrafts';
+import { useRecipe, useRecipes } from '@/hooks/useRecipes';
+import { useSettings } from '@/hooks/useSettings';
+import { RecipeForm, type EditorProps } from './RecipeForm';
+
+/** Loads all that a line can name, so that the form costs each keystroke with no request. */
+function RecipeEditor({
+  source,
+  ...editor
+}: EditorProps & { source?: Loading<Recipe> }): ReactNode {
+  const ingredients = useIngredients();
+  const recipes = useRecipes();
+  const settings = useSettings();
+  const pantry = useMemo(
+    () =>
+      ingredients.data &&
+      recipes.data &&
+      new Pantry(
+        ingredients.data,
+        recipes.data.filter(({ id }) => id !== editor.id),
+      ),
+    [ingredients.data, recipes.data, editor.id],
+  );
+  const defaults = settings.data;
+
+  if (!pantry || !defaults || (source && !source.data)) {
+    return (
+      <Screen title={editor.title} parent="/recipes">
+        <Loaded
+          query={together<unknown[]>(ingredients, recipes, settings, ...(source ? [source] : []))}
+        >
+          {() => null}
+        </Loaded>
+      </Screen>
+    );
+  }
+  return (
+    <RecipeForm
+      key={editor.path}
+      {...editor}
+      pantry={pantry}
+      vatChosen={defaults.vat_chosen}
+      startFrom={() =>
+        source?.data ? draftOf(source.data, defaults, pantry) : blankDraft(defaults)
+      }
+    />
+  );
+}
+
+function CopyEditor({ from }: { from: string }): ReactNode {
+  const { t } = useTranslation();
+  const source = useRecipe(from, {
+    once: true,
+    select: (recipe) => ({ ...recipe, name: t('recipes.editor.copyOf', { name: recipe.name }) }),
+  });
+  return (
+    <RecipeEditor
+      title={t('recipes.editor.new')}
+      path={`/recipes/new?from=${from}`}
+      source={source}
+    />
+  );
+}
+
+export function NewRecipeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { from, paste } = useLocalSearchParams<{ from?: string; paste?: string }>();
+  if (from) return <CopyEditor from={from} />;
+  return (
+    <RecipeEditor title={t('recipes.editor.new')} path="/recipes/new" pasteFirst={Boolean(paste)} />
+  );
+}
+
+export function EditRecipeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const path = `/recipes/${id}/edit`;
+  const source = useRecipe(id, { once: true });
+  const [hadDraft] = useState(() => keptDraft(path) !== undefined);
+  // The draft of a recipe that was deleted meanwhile can still be saved, as a new one.
+  if (hadDraft && source.error instanceof Refusal && source.error.status === 404) {
+    return <RecipeEditor title={t('recipes.editor.new')} path={path} />;
+  }
+  return <RecipeEditor title={t('recipes.editor.edit')} path={path} id={id} source={source} />;
+}
