@@ -1,3 +1,5 @@
-import type { Calls } from './call';
+import { cookingCalls } from './cooking';
+import { miseCalls } from './mise';
+import { wasteCalls } from './waste';
 
-export const floorCalls = {} as const satisfies Calls;
+export const floorCalls = { ...miseCalls, ...wasteCalls, ...cookingCalls };
