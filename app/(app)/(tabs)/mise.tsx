@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/components/shell/Mishaps';
+export { MiseScreen as default } from '@/components/mise/MiseScreen';

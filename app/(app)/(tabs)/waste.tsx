@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/components/shell/Mishaps';
+export { WasteScreen as default } from '@/components/waste/WasteScreen';

@@ -1,0 +1,1 @@
+export { CookListScreen as default } from '@/components/cooking/CookListScreen';
