@@ -1,8 +1,12 @@
-/** What a column of a supplier's table holds. */
+/**
+ * What a column of a supplier's table holds. `price` buys the whole pack, or the order unit;
+ * `item_price` buys one item out of it. `weight` is what was weighed out and charged.
+ */
 export const COLUMN_ROLES = [
   'code',
   'description',
   'quantity',
+  'weight',
   'pack',
   'pack_count',
   'pack_size',
@@ -54,6 +58,8 @@ export interface ReadLine {
   /** All that `unit_price` buys, in a standard unit: 6 x 1.5 kg is 9 kg. Null where it is unclear. */
   pack_qty: string | null;
   pack_unit: string | null;
+  /** The cells that tell the pack and the order unit, as printed. Null where it has none. */
+  pack_text: string | null;
   discount_pct: string | null;
   /** The VAT rate that `unit_price` includes. Null where it includes none. */
   included_vat_pct: string | null;

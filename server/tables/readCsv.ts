@@ -1,5 +1,4 @@
 import { invalid } from '@brunoise/core/contract/errors';
-import { LIMITS } from '@brunoise/core/limits';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -30,7 +29,7 @@ function chooseDelimiter(text: string, score: HeaderScore): string | undefined {
   return trials.sort((a, b) => compareTables(a.table, b.table, score))[0]?.delimiter;
 }
 
-export function readCsv(bytes: Buffer, score: HeaderScore): Table {
+export function readCsv(bytes: Buffer, score: HeaderScore, mostRows: number): Table {
   const decoded = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8');
   if (decoded.includes('\0')) {
     throw invalid('This file holds no readable table. Save it again as CSV or .xlsx.');
@@ -49,8 +48,8 @@ export function readCsv(bytes: Buffer, score: HeaderScore): Table {
       }
       const row = toRow(data, number);
       if (row) rows.push(row);
-      if (rows.length > LIMITS.priceListRows + HEADER_DEPTH || number > SHEET_ROWS + 1) {
-        throw tooManyRows();
+      if (rows.length > mostRows + HEADER_DEPTH || number > SHEET_ROWS + 1) {
+        throw tooManyRows(mostRows);
       }
     },
   });

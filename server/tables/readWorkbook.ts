@@ -6,7 +6,6 @@ import {
   MOST_COLUMNS,
   SHEET_ROWS,
   tooManyColumns,
-  tooManyRows,
   toRow,
   toTable,
   type HeaderScore,
@@ -31,7 +30,7 @@ function tooBig(): Refusal {
 function areaOf(xml: string): number {
   let [width, height] = [0, 0];
   for (const [tag, letters = '', digits] of xml.matchAll(PLACED)) {
-    if (!(Number(digits) <= SHEET_ROWS)) throw tooManyRows();
+    if (!(Number(digits) <= SHEET_ROWS)) throw tooBig();
     if (!letters || tag.endsWith('/>')) continue;
     const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
     if (column > MOST_COLUMNS) throw tooManyColumns();

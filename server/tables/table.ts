@@ -1,5 +1,4 @@
 import { tooLarge, type Refusal } from '@brunoise/core/contract/errors';
-import { LIMITS } from '@brunoise/core/limits';
 
 export interface TableRow {
   /** As a spreadsheet shows it: from 1, with blank rows counted. */
@@ -26,8 +25,8 @@ export const MOST_COLUMNS = 250;
 /** The rows of a spreadsheet, filled or not. */
 export const SHEET_ROWS = 2 ** 20;
 
-export function tooManyRows(): Refusal {
-  const most = LIMITS.priceListRows.toLocaleString('en');
+export function tooManyRows(mostRows: number): Refusal {
+  const most = mostRows.toLocaleString('en');
   return tooLarge(`This file has more than ${most} rows. Split it into smaller files.`);
 }
 
