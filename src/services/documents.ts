@@ -38,7 +38,12 @@ async function share({ name, type, bytes }: OutgoingFile): Promise<void> {
 const onPhone: Documents = {
   pick,
   handOver: share,
-  print: (html) => Print.printAsync({ html }),
+  async print(html) {
+    await Print.printAsync({ html }).catch((error: { code?: string }) => {
+      // iOS reports a closed print dialog as a failure.
+      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    });
+  },
   async sharePdf(html, name) {
     const pdf = new File((await Print.printToFileAsync({ html })).uri);
     const bytes = await pdf.bytes();
