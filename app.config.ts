@@ -5,6 +5,8 @@ const CAMERA_USE = 'Brunoise takes photos of dishes, invoices, checks and waste.
 
 /** The server that a native build talks to. The web app uses its own origin. */
 const apiUrl = process.env.API_URL;
+/** Passkeys and invite links belong to the server's domain. */
+const domains = apiUrl ? [new URL(apiUrl).hostname] : [];
 const appId = process.env.APP_ID ?? 'app.brunoise.kitchen';
 
 const config: ExpoConfig = {
@@ -15,11 +17,24 @@ const config: ExpoConfig = {
   scheme: 'brunoise',
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: domains.flatMap((domain) => [
+      `webcredentials:${domain}`,
+      `applinks:${domain}`,
+    ]),
+  },
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: CREAM },
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: domains.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, path: '/join' }],
+    })),
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: CREAM },
   plugins: [

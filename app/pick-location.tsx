@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/components/shell/Mishaps';
+export { PickLocationScreen as default } from '@/components/account/PickLocationScreen';

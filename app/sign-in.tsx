@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/components/shell/Mishaps';
+export { SignInScreen as default } from '@/components/account/SignInScreen';

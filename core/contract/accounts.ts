@@ -1,3 +1,6 @@
-import type { Calls } from './call';
+import { locationCalls } from './locations';
+import { profileCalls } from './profile';
+import { signInCalls } from './signIn';
+import { staffCalls } from './staff';
 
-export const accountCalls = {} as const satisfies Calls;
+export const accountCalls = { ...signInCalls, ...profileCalls, ...staffCalls, ...locationCalls };

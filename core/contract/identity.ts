@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { EVERYONE, ROLES } from '../roles';
 import type { Calls } from './call';
-import { id, instant } from './fields';
+import { id, instant, text } from './fields';
+
+export const emailAddress = text(254)
+  .toLowerCase()
+  .pipe(z.email('Enter an e-mail address, such as name@example.com'));
 
 export const organization = z.object({
   id,

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { Identity } from '@brunoise/core/contract/identity';
 import { FIRST_SETTINGS } from '@brunoise/core/contract/settings';
 import { addMember } from '../members/add';
 import type { Work } from '../work';
-import { Locations, Organizations, OrganizationSettings } from './entities';
+import { Organizations, OrganizationSettings } from './entities';
 import { identityOf } from './identity';
+import { createLocation } from './locations';
 
 export interface Founding {
   name: string;
@@ -18,7 +18,6 @@ export interface Founding {
 /** Makes the organization that `work` is scoped to, with its first location and manager. */
 export async function foundOrganization(work: Work, founding: Founding): Promise<Identity> {
   const { db, orgId } = work;
-  const locationId = randomUUID();
   await db.insert(Organizations, {
     id: orgId,
     name: founding.name,
@@ -26,18 +25,15 @@ export async function foundOrganization(work: Work, founding: Founding): Promise
     created_at: work.now.toISOString(),
   });
   await db.insert(OrganizationSettings, { ...FIRST_SETTINGS, org_id: orgId });
-  await db.insert(Locations, {
-    id: locationId,
-    org_id: orgId,
+  const location = await createLocation(work, {
     name: founding.location,
     timezone: founding.timezone,
-    day_end_hour: 0,
   });
   const manager = await addMember(work, {
     email: founding.managerEmail,
     display_name: founding.managerName,
     role: 'manager',
-    location_ids: [locationId],
+    location_ids: [location.id],
   });
   return identityOf(work, manager);
 }

@@ -1,14 +1,18 @@
 import { notFound } from '@brunoise/core/contract/errors';
-import type { Identity, Location, Member } from '@brunoise/core/contract/identity';
+import type { Identity, Location, Member, Organization } from '@brunoise/core/contract/identity';
 import { In } from 'typeorm';
 import type { Work } from '../work';
 import { Locations, Organizations } from './entities';
 
-export async function identityOf({ db, orgId }: Work, member: Member): Promise<Identity> {
+export function organizationOf({ db, orgId }: Work): Promise<Organization> {
+  return db.findOneByOrFail(Organizations, { id: orgId });
+}
+
+export async function identityOf(work: Work, member: Member): Promise<Identity> {
   return {
     member,
-    organization: await db.findOneByOrFail(Organizations, { id: orgId }),
-    locations: await db.find(Locations, {
+    organization: await organizationOf(work),
+    locations: await work.db.find(Locations, {
       where: { id: In(member.location_ids) },
       order: { name: 'ASC' },
     }),

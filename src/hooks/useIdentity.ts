@@ -32,21 +32,34 @@ export function useSignedIn(): SignedIn | null {
   }, [identity, locationId, token]);
 }
 
+/** Who is signed in, whether or not they have a location yet. */
+export function useAccount(): Identity | null {
+  return useSessionStore(({ token, identity }) => (token ? identity : null));
+}
+
 export function useHasSession(): boolean {
-  return useSessionStore(({ token, identity }) => token !== null && identity !== null);
+  return useAccount() !== null;
+}
+
+/** Where the app begins for whoever holds the device now. */
+export function useHome(): string {
+  const hasSession = useHasSession();
+  if (useSignedIn()) return '/';
+  return hasSession ? '/pick-location' : '/sign-in';
 }
 
 const RECHECK_MS = 60_000;
+const AWAITING_LOCATION_MS = 3000;
 
 /** Keeps the member's role and locations as the server has them. */
 export function useIdentityRefresh(): void {
   const { backend, session } = useServices();
-  const memberId = useSessionStore(({ identity }) => identity?.member.id);
+  const account = useAccount();
   const { data } = useQuery({
-    queryKey: [...keyOf('getMe', {}), memberId],
+    queryKey: [...keyOf('getMe', {}), account?.member.id],
     queryFn: () => backend.getMe({}),
-    enabled: useHasSession(),
-    refetchInterval: RECHECK_MS,
+    enabled: account !== null,
+    refetchInterval: account?.locations.length === 0 ? AWAITING_LOCATION_MS : RECHECK_MS,
   });
   useEffect(() => {
     if (data) session.update(data);

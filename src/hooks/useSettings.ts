@@ -9,3 +9,7 @@ export function useSettings(): UseQueryResult<CostingSettings> {
 export function useUpdateSettings(): Save<'updateSettings'> {
   return useSave('updateSettings');
 }
+
+export function useSettingsToEdit(): UseQueryResult<CostingSettings> {
+  return useCall('getSettings', {}, { once: true });
+}

@@ -37,3 +37,7 @@ export function setIdentity(identity: Identity): void {
     locationId: ids.find((id) => id === locationId || ids.length === 1) ?? null,
   }));
 }
+
+export function chooseLocation(locationId: string): void {
+  useSessionStore.setState({ locationId });
+}

@@ -48,6 +48,9 @@ export function RootNavigator(): ReactNode {
       <Stack.Protected guard={!hasSession}>
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
+      {/* A colleague may open their invite on a phone that someone is signed in on. */}
+      <Stack.Screen name="join" />
+      <Stack.Screen name="recover" />
     </Stack>
   );
 }
