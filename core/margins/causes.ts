@@ -1,19 +1,23 @@
 import { distinct } from '../collections';
-import type { Book, BookIngredient } from '../costing/book';
+import type { Cause, CostChange } from '../contract/margins';
+import type { Book } from '../costing/book';
 import type { MenuPrice } from '../costing/earnings';
-import { exact, isZero, ZERO, type Exact } from '../numbers/exact';
+import {
+  exact,
+  isZero,
+  toDecimal,
+  toDecimalOrNull,
+  toRatio,
+  ZERO,
+  type Exact,
+} from '../numbers/exact';
 import { conversion } from '../units/convert';
+import { portionCost, type NamedIngredient } from './history';
 
-export interface NamedIngredient extends BookIngredient {
-  name: string;
-}
-
-export interface Cause {
+interface Part {
   ingredient: NamedIngredient;
-  kind: 'price' | 'quantity';
-  /** What it adds to the cost of a portion. */
+  kind: Cause['kind'];
   amount: Exact;
-  /** The price per base unit, or the base units bought for a portion. Null where not known. */
   from: Exact | null;
   to: Exact | null;
 }
@@ -30,20 +34,33 @@ function boughtPerPortion(book: Book, recipeId: string): Map<string, Exact> {
   return new Map([...book.shoppingList(recipeId)].map(([id, qty]) => [id, qty.div(portions)]));
 }
 
+function toCause({ ingredient, kind, amount, from, to }: Part): Cause {
+  return {
+    ingredient_id: ingredient.id,
+    ingredient_name: ingredient.name,
+    base_unit: ingredient.base_unit,
+    kind,
+    amount: toDecimal(amount),
+    exact_amount: toRatio(amount),
+    from: toDecimalOrNull(from),
+    to: toDecimalOrNull(to),
+  };
+}
+
 /**
  * Splits the change in a portion's cost between two books by ingredient, the largest part first.
  * A price's part is its change times today's quantity, and a quantity's part is its change times
  * the old price. What is unknown counts as 0, as it does in the cost, so the parts add up exactly.
  */
-export function causesOfChange(
+export function explainChange(
   recipeId: string,
   then: Book<NamedIngredient>,
   now: Book<NamedIngredient>,
-): Cause[] {
+): Omit<CostChange, 'since'> {
   const boughtThen = boughtPerPortion(then, recipeId);
   const boughtNow = boughtPerPortion(now, recipeId);
 
-  const causesOf = (id: string): Cause[] => {
+  const partsOf = (id: string): Part[] => {
     const ingredient = (now.ingredients.get(id) ?? then.ingredients.get(id))!;
     const earlier = then.ingredients.get(id) ?? ingredient;
     // The base unit may have changed. This many of the old one make one of today's.
@@ -74,8 +91,16 @@ export function causesOfChange(
     ];
   };
 
-  return distinct([...boughtNow.keys(), ...boughtThen.keys()])
-    .flatMap(causesOf)
+  const parts = distinct([...boughtNow.keys(), ...boughtThen.keys()])
+    .flatMap(partsOf)
     .filter(({ amount }) => !isZero(amount))
     .sort((a, b) => b.amount.abs().compare(a.amount.abs()));
+  const [from, to] = [portionCost(then, recipeId), portionCost(now, recipeId)];
+  return {
+    from_cost: from.cost,
+    to_cost: to.cost,
+    was_complete: from.complete,
+    complete: to.complete,
+    causes: parts.map(toCause),
+  };
 }

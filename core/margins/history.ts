@@ -1,11 +1,12 @@
 import { distinct, groupBy } from '../collections';
-import { Book } from '../costing/book';
+import type { CostPoint } from '../contract/margins';
+import { Book, type BookIngredient } from '../costing/book';
 import { ingredientFigures } from '../costing/figures';
 import type { Line, PackPrice } from '../costing/line';
 import { toDecimal } from '../numbers/exact';
 import type { RecipeMeasures } from '../units/convert';
-import type { NamedIngredient } from './causes';
 
+export type NamedIngredient = BookIngredient & { name: string };
 export type RecipeState = RecipeMeasures & { id: string; lines: readonly Line[] };
 
 /** An ingredient or a recipe as it was saved on a day. */
@@ -19,11 +20,6 @@ export interface DatedPrice extends PackPrice {
   effective_on: string;
 }
 
-export interface PortionCost {
-  cost: string;
-  complete: boolean;
-}
-
 export function bookOf(states: readonly Version['contents'][]): Book<NamedIngredient> {
   return new Book({
     ingredients: states.filter((state) => 'base_unit' in state),
@@ -31,7 +27,7 @@ export function bookOf(states: readonly Version['contents'][]): Book<NamedIngred
   });
 }
 
-export function portionCost(book: Book, recipeId: string): PortionCost {
+export function portionCost(book: Book, recipeId: string): Omit<CostPoint, 'day'> {
   const { total, complete } = book.costOf(recipeId);
   return { cost: toDecimal(total.div(book.recipes.get(recipeId)?.portions ?? 1)), complete };
 }
@@ -46,7 +42,7 @@ export function* costsByDay(
   firstDay: string,
   versions: readonly Version[],
   prices: readonly DatedPrice[],
-): Generator<PortionCost & { day: string }> {
+): Generator<CostPoint> {
   const inRange = (day: string): string => (day < firstDay ? firstDay : day);
   const saved = groupBy(versions, ({ day }) => inRange(day));
   const priced = groupBy(prices, ({ effective_on }) => inRange(effective_on));

@@ -12,6 +12,9 @@ export type CostedRecipe = RecipeMeasures &
 /** Of its lines, only those that lead to the ingredients in question are needed. */
 type ReachedRecipe = CostedRecipe & { lines: readonly Line[] };
 
+/** A recipe, and the base units of an ingredient that are bought for one portion of it. */
+export type Usage = [CostedRecipe, Exact];
+
 export function isOnMenu({ type, archived }: CostedRecipe): boolean {
   return type === 'dish' && !archived;
 }
@@ -67,8 +70,7 @@ export class Reach {
     }
   }
 
-  /** The base units of an ingredient that are bought for one portion of each recipe that uses it. */
-  *usage(ingredientId: string): Generator<[CostedRecipe, Exact]> {
+  *usage(ingredientId: string): Generator<Usage> {
     for (const [id, amount] of this.book.shift(new Map([[ingredientId, ONE]]))) {
       const recipe = this.book.recipes.get(id)!;
       yield [recipe, amount.div(recipe.portions)];

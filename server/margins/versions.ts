@@ -1,7 +1,6 @@
 import { distinct } from '@brunoise/core/collections';
 import { itemOf } from '@brunoise/core/costing/line';
-import type { NamedIngredient } from '@brunoise/core/margins/causes';
-import type { RecipeState, Version } from '@brunoise/core/margins/history';
+import type { NamedIngredient, RecipeState, Version } from '@brunoise/core/margins/history';
 import type { Measures } from '@brunoise/core/units/convert';
 import { insertRows, rows } from '../db/sql';
 import { priceDay } from '../prices/day';

@@ -6,20 +6,23 @@ import type {
   PriceAlert,
 } from '@brunoise/core/contract/alerts';
 import { notFound } from '@brunoise/core/contract/errors';
+import type { Member } from '@brunoise/core/contract/identity';
 import { toDecimal } from '@brunoise/core/numbers/exact';
 import { listPage, type Listing } from '../../db/paging';
 import { oneRow, rows } from '../../db/sql';
-import type { MemberWork } from '../../http/handlers';
 import { findIngredients } from '../../ingredients/read';
 import { mapInSlices } from '../../slices';
+import type { Work } from '../../work';
 import type { AlertRecord } from '../entities';
 import { ALERT_ENTRIES, priceOf, type Entry } from './rises';
+
+export type Reader = Work & { member: Member };
 
 type Stored = AlertRecord & { seq: string; old_entry: Entry; new_entry: Entry };
 
 const DISHES_PER_PAGE = 30_000;
 
-async function describe(work: MemberWork, alerts: readonly Stored[]): Promise<PriceAlert[]> {
+async function describe(work: Reader, alerts: readonly Stored[]): Promise<PriceAlert[]> {
   const ingredients = byId(
     await findIngredients(
       work,
@@ -62,7 +65,7 @@ function howManyFit(alerts: readonly Pick<Stored, 'affected_count'>[]): number {
   return Math.max(1, fitting.length);
 }
 
-export async function listAlerts(work: MemberWork, query: AlertQuery): Promise<AlertPage> {
+export async function listAlerts(work: Reader, query: AlertQuery): Promise<AlertPage> {
   const listing = (columns: string): Listing<Stored> => ({
     sql: `SELECT ${columns} FROM price_alerts WHERE org_id = $1 AND NOT ($3 AND $2 = ANY (seen_by))`,
     params: [work.orgId, work.member.id, query.unseen],
@@ -83,7 +86,7 @@ export async function listAlerts(work: MemberWork, query: AlertQuery): Promise<A
   return { ...page, items, unseen_count };
 }
 
-export async function getAlert(work: MemberWork, id: string): Promise<PriceAlert> {
+export async function getAlert(work: Reader, id: string): Promise<PriceAlert> {
   const sql = `SELECT *, ${ALERT_ENTRIES} FROM price_alerts WHERE id = $1`;
   const [alert] = await describe(work, await rows<Stored>(work.db, sql, [id]));
   if (!alert) throw notFound('alert');

@@ -1,6 +1,6 @@
 import { notFound } from '@brunoise/core/contract/errors';
 import { rows } from '../../db/sql';
-import type { MemberWork } from '../../http/handlers';
+import type { Reader } from './read';
 
 interface Mark {
   seen: boolean;
@@ -9,7 +9,7 @@ interface Mark {
 }
 
 export async function markSeen(
-  { db, member }: MemberWork,
+  { db, member }: Reader,
   id: string,
   { seen, andEarlier }: Mark,
 ): Promise<void> {
