@@ -70,7 +70,7 @@ export function baseUnitFor(unit: string): BaseUnit {
   return STANDARD_UNITS.get(unit)?.base ?? 'g';
 }
 
-/** What a line asks next. The first three must be answered before it can be saved. */
+/** What a line asks next. */
 export type Question = 'item' | 'amount' | 'trim' | 'price' | 'conversion' | 'sub_recipe';
 
 export interface LineState {
@@ -81,6 +81,11 @@ export interface LineState {
   settled: Line | null;
   cost: Exact;
   complete: boolean;
+}
+
+/** A line can be saved without a price or a size, but not without saying what and how much. */
+export function holdsUpSave({ question }: LineState): boolean {
+  return question === 'item' || question === 'amount' || question === 'trim';
 }
 
 const UNKNOWN = { settled: null, cost: ZERO, complete: false };

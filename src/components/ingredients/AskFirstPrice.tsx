@@ -6,10 +6,10 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useCreateIngredient } from '@/hooks/useIngredients';
 import { useZodForm } from '@/hooks/useZodForm';
-import { PriceQuestion } from './AskInPlace';
+import { PriceQuestion, type PriceFlow } from './AskInPlace';
 import { PackPriceFields } from './PackPriceFields';
 import { SizeFields } from './SizeFields';
-import { sizedPrice, type PriceValues } from './usePriceForm';
+import { sizedPrice, type PriceValues, type SizedPrice } from './usePriceForm';
 
 const schema = z.preprocess(
   (values: PriceValues) => ({
@@ -19,14 +19,14 @@ const schema = z.preprocess(
   sizedPrice,
 );
 
-interface Props {
+interface Props extends PriceFlow {
   name: string;
   /** The unit that a recipe uses it in. It is measured that way, unless its price says otherwise. */
   usedIn: string;
 }
 
 /** Asks for the price of an ingredient that does not exist yet, and makes it with the answer. */
-export function AskFirstPrice({ name, usedIn }: Props): ReactNode {
+export function AskFirstPrice({ name, usedIn, ...flow }: Props): ReactNode {
   const baseUnit = baseUnitFor(usedIn);
   const create = useCreateIngredient();
   const form = useZodForm(schema, {
@@ -39,17 +39,20 @@ export function AskFirstPrice({ name, usedIn }: Props): ReactNode {
   const standard = STANDARD_UNITS.get(unit);
   const question = standard ? null : sizeQuestion(unit, baseUnit, {});
 
-  const save = form.submit(async ({ size, ...new_price }) => {
+  const record = ({ size, ...new_price }: SizedPrice): Promise<unknown> => {
     const plain = { name, base_unit: standard?.base ?? baseUnit, custom_units: [], new_price };
-    const body = question && size ? withAnswer(plain, question, size) : plain;
-    await create.mutateAsync({ body });
-  });
+    return create.mutateAsync({
+      body: question && size ? withAnswer(plain, question, size) : plain,
+    });
+  };
   return (
-    <PriceQuestion name={name} control={form.control} onSubmit={save}>
-      <FormProvider {...form}>
-        <PackPriceFields ownUnits={[usedIn].filter(isNamedUnit)} onSubmit={save} />
-        {question && <SizeFields question={question} onSubmit={save} />}
-      </FormProvider>
+    <PriceQuestion name={name} form={form} onRecord={record} {...flow}>
+      {(save) => (
+        <FormProvider {...form}>
+          <PackPriceFields ownUnits={[usedIn].filter(isNamedUnit)} onSubmit={save} />
+          {question && <SizeFields question={question} onSubmit={save} />}
+        </FormProvider>
+      )}
     </PriceQuestion>
   );
 }

@@ -2,8 +2,9 @@ import type { Ingredient } from '@brunoise/core/contract/ingredients';
 import { quantityInput } from '@brunoise/core/contract/measures';
 import type { RecipeRow } from '@brunoise/core/contract/recipes';
 import { sizeQuestion, withAnswer } from '@brunoise/core/costing/question';
-import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { isRecipeUnit } from '@brunoise/core/units/standard';
+import { useEffect, type ReactNode } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Submit } from '@/components/form/Submit';
@@ -14,37 +15,66 @@ import { useAmendRecipe } from '@/hooks/useRecipes';
 import { useZodForm } from '@/hooks/useZodForm';
 import { PriceFields } from './PriceFields';
 import { SizeFields } from './SizeFields';
-import { usePriceForm, type PriceForm } from './usePriceForm';
+import { usePriceForm, type PriceForm, type SizedPrice } from './usePriceForm';
 
-interface PriceQuestionProps {
-  name: string;
-  control: PriceForm['control'];
-  onSubmit(): void;
-  /** The price's fields. */
-  children: ReactNode;
+/** For answering one price after another without lifting the keyboard. */
+export interface PriceFlow {
+  focused?: boolean;
+  onPriced?(): void;
 }
 
-export function PriceQuestion({ name, children, ...submit }: PriceQuestionProps): ReactNode {
+interface PriceQuestionProps extends PriceFlow {
+  name: string;
+  form: Omit<PriceForm, 'record'>;
+  onRecord(price: SizedPrice): Promise<unknown>;
+  /** The price's fields, given what submits them. */
+  children(submit: () => void): ReactNode;
+}
+
+export function PriceQuestion({
+  name,
+  form,
+  focused,
+  onRecord,
+  onPriced,
+  children,
+}: PriceQuestionProps): ReactNode {
   const { t } = useTranslation();
+  const { control, setFocus } = form;
+  useEffect(() => {
+    if (focused) setFocus('price');
+  }, [focused, setFocus]);
+  const save = form.submit(async (price) => {
+    await onRecord(price);
+    onPriced?.();
+  });
+  const { isSubmitting } = useFormState({ control });
   return (
     <Notice
       tone="pending"
       title={t('ingredients.ask.price', { name })}
       message={t('ingredients.ask.priceHint')}
     >
-      {children}
-      <Submit kind="outline" submitLabel={t('ingredients.ask.savePrice')} {...submit} />
+      {children(() => isSubmitting || save())}
+      <Submit
+        kind="outline"
+        control={control}
+        submitLabel={t('ingredients.ask.savePrice')}
+        onSubmit={save}
+      />
     </Notice>
   );
 }
 
 /** Asks for a missing price where it is missed, and saves it. */
-export function AskPrice({ ingredient }: { ingredient: Ingredient }): ReactNode {
+export function AskPrice({
+  ingredient,
+  ...flow
+}: PriceFlow & { ingredient: Ingredient }): ReactNode {
   const form = usePriceForm(ingredient);
-  const save = form.submit(form.record);
   return (
-    <PriceQuestion name={ingredient.name} control={form.control} onSubmit={save}>
-      <PriceFields form={form} ingredient={ingredient} onSubmit={save} />
+    <PriceQuestion name={ingredient.name} form={form} onRecord={form.record} {...flow}>
+      {(save) => <PriceFields form={form} ingredient={ingredient} onSubmit={save} />}
     </PriceQuestion>
   );
 }
@@ -73,6 +103,9 @@ export function AskConversion({
       : amendRecipe.mutateAsync({ id, change: (recipe) => withAnswer(recipe, question, size) }));
     form.setValue('size.qty', '');
   });
+  if ('base_unit' in item && isRecipeUnit(unit)) {
+    return <Notice tone="pending" message={t('recipes.ask.onlyRecipes', { name: item.name })} />;
+  }
   return (
     <Notice
       tone="pending"

@@ -14,7 +14,7 @@ import { i18n } from '@/locales/i18n';
 /** A price, with the size of its unit where the ingredient does not know that yet. */
 export const sizedPrice = priceInput.extend({ size: quantityInput.nullable() });
 export type PriceValues = z.input<typeof sizedPrice>;
-type SizedPrice = z.output<typeof sizedPrice>;
+export type SizedPrice = z.output<typeof sizedPrice>;
 
 export interface PriceForm extends ZodForm<PriceValues, SizedPrice> {
   /** Enters the price, and tells whether it is now the one in use. */

@@ -14,11 +14,11 @@ export function marginTone(margin: Margin, complete: boolean): Tone {
   return complete ? 'good' : 'pending';
 }
 
-/** A margin drawn against its target. */
+/** A margin drawn against its target. An incomplete one is not drawn as if it had reached it. */
 export function MarginMeter({ margin, complete, target }: Props): ReactNode {
   return (
     <Meter
-      percent={margin.pct.round(1).valueOf()}
+      percent={complete || margin.belowTarget ? margin.pct.round(1).valueOf() : 0}
       mark={Number(target)}
       tone={marginTone(margin, complete)}
     />

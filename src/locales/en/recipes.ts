@@ -87,8 +87,6 @@ export const recipes = {
     yieldUnit: 'Yield unit',
     yieldHint: 'Yield is what is left after cooking. Leave it blank to count only in portions.',
     perPortion: 'a portion',
-    moveUp: 'Move up',
-    moveDown: 'Move down',
     resendPhoto: 'Send the photo again',
     conversionsHint: 'Only needed when another recipe uses this one in another kind of unit.',
     addConversion: 'Add a conversion',
@@ -149,6 +147,7 @@ export const recipes = {
     wholeHint: 'Counted before trimming, so nothing is added.',
     trimmed: 'Trimmed',
     trimmedHint: 'Counted after trimming. Only {{share}}% is usable, so more is bought.',
+    onlyRecipes: 'Only a recipe has portions and batches. Give {{name}} in another unit.',
     subIncomplete: '{{name}} is incomplete, so this recipe is too.',
   },
 
@@ -183,6 +182,7 @@ export const recipes = {
   },
 
   paste: {
+    action: 'Paste',
     title: 'Paste a recipe',
     text: 'Recipe text',
     example:

@@ -1,9 +1,8 @@
 import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { type AnimatedRef } from 'react-native-reanimated';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { ScrollerContext } from '@/components/ui/Reorderable';
 import { space } from '@/theme/tokens';
-
-export type ScrollRef = AnimatedRef<Animated.ScrollView>;
 
 const RevealContext = createContext<((view: View) => void) | null>(null);
 
@@ -27,13 +26,8 @@ export function InView({ when, children }: InViewProps): ReactNode {
   );
 }
 
-export function EditorScroll({
-  scrollRef,
-  children,
-}: {
-  scrollRef: ScrollRef;
-  children: ReactNode;
-}): ReactNode {
+export function EditorScroll({ children }: { children: ReactNode }): ReactNode {
+  const scrollRef = useAnimatedRef<ScrollView>();
   const content = useRef<View>(null);
   const seen = useRef({ top: 0, height: 0 });
   const reveal = useCallback(
@@ -48,7 +42,7 @@ export function EditorScroll({
     [scrollRef],
   );
   return (
-    <Animated.ScrollView
+    <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
@@ -57,9 +51,11 @@ export function EditorScroll({
       style={styles.scroll}
     >
       <View ref={content} collapsable={false} style={styles.content}>
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <ScrollerContext value={scrollRef}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </ScrollerContext>
       </View>
-    </Animated.ScrollView>
+    </ScrollView>
   );
 }
 

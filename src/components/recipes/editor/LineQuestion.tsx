@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AskFirstPrice } from '@/components/ingredients/AskFirstPrice';
-import { AskConversion, AskPrice } from '@/components/ingredients/AskInPlace';
+import { AskConversion, AskPrice, type PriceFlow } from '@/components/ingredients/AskInPlace';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Layout';
@@ -124,19 +124,22 @@ function AskTrim({ ingredient, onChange }: LineActions & { ingredient: Ingredien
 /** Asks, under a line, for the next thing that it lacks. */
 export function LineQuestion({
   state: { question, item },
+  focused,
+  onPriced,
   ...actions
-}: LineActions & { state: LineState }): ReactNode {
+}: LineActions & PriceFlow & { state: LineState }): ReactNode {
   const { t } = useTranslation();
   const { name, unit } = actions.line;
+  const flow = { focused, onPriced };
   if (question === 'item') return <AskItem {...actions} />;
   if (question === 'amount') return <AskAmount item={item} {...actions} />;
-  if (!item) return <AskFirstPrice name={name} usedIn={unit} />;
+  if (!item) return <AskFirstPrice key={unit} name={name} usedIn={unit} {...flow} />;
   if (question === 'conversion') return <AskConversion key={item.id} item={item} unit={unit} />;
   if (isIngredient(item)) {
     return question === 'trim' ? (
       <AskTrim ingredient={item} {...actions} />
     ) : (
-      <AskPrice key={item.id} ingredient={item} />
+      <AskPrice key={item.id} ingredient={item} {...flow} />
     );
   }
   return (

@@ -9,7 +9,7 @@ import { ownUnitsOf } from '@brunoise/core/recipes/pantry';
 import { memo, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
@@ -24,6 +24,8 @@ import { ItemPicker } from './ItemPicker';
 import { LineQuestion, type LineActions } from './LineQuestion';
 import { LineSheet } from './LineSheet';
 import { QuantityField } from './QuantityField';
+
+const QUANTITY_WIDTH = 128;
 
 function LineStatus({ line, state }: { line: DraftLine; state: LineState }): ReactNode {
   const { t } = useTranslation();
@@ -54,8 +56,8 @@ interface Props {
   index: number;
   /** This line's question is the one that is open. */
   asking: boolean;
-  /** Changes each time that the line should be scrolled to. */
-  attention: object | null;
+  /** Rises each time that the line should be scrolled to. */
+  attention: number;
   onAsk(index: number): void;
   onMove(from: number, to: number): void;
   onRemove(index: number): void;
@@ -73,7 +75,9 @@ export const LineRow = memo(function LineRow({
   const pantry = usePantry();
   const { control, getValues, setValue, clearErrors } = useDraftForm();
   const path = `lines.${index}` as const;
-  const line: DraftLine | undefined = useWatch({ control, name: path });
+  // `compute` compares values, so that line 1 is not drawn again for a change to line 10.
+  const line = useWatch({ control, name: path, compute: (now?: DraftLine) => now && { ...now } });
+  const { fontScale } = useWindowDimensions();
   const faults = useFormState({ control, name: path }).errors.lines?.[index];
   const [open, setOpen] = useState<'details' | 'search' | null>(null);
   if (!line) return null;
@@ -96,7 +100,7 @@ export const LineRow = memo(function LineRow({
     <InView when={attention}>
       <Column gap="sm" style={styles.line}>
         <Inline gap="xs" align="flex-start">
-          <View style={styles.quantity}>
+          <View style={{ width: QUANTITY_WIDTH * Math.min(fontScale, 1.4) }}>
             <QuantityField
               hideLabel
               name={`${path}.qty`}
@@ -127,7 +131,14 @@ export const LineRow = memo(function LineRow({
             {fault.message}
           </Text>
         )}
-        {asking && state.question && <LineQuestion state={state} {...actions} />}
+        {asking && state.question && (
+          <LineQuestion
+            state={state}
+            focused={attention > 0}
+            onPriced={() => onAsk(index)}
+            {...actions}
+          />
+        )}
       </Column>
       {open === 'details' && (
         <LineSheet
@@ -151,7 +162,6 @@ export const LineRow = memo(function LineRow({
 
 const styles = StyleSheet.create({
   line: { padding: space.sm },
-  quantity: { width: 124 },
   item: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,8 @@
 import { LIMITS } from '@brunoise/core/limits';
-import { lineState, type DraftLine } from '@brunoise/core/recipes/draftLine';
+import { holdsUpSave, lineState, type DraftLine } from '@brunoise/core/recipes/draftLine';
 import {
   useCallback,
+  useEffect,
   useImperativeHandle,
   useState,
   useSyncExternalStore,
@@ -36,29 +37,50 @@ function useNextQuestion(from: number): number {
 }
 
 export interface LinesHandle {
-  /** Opens a line's question and scrolls to it. */
-  ask(index: number): void;
+  /** Leads to the first line that held up a save. */
+  showFault(): void;
 }
 
 /** One question is open at a time, so a pasted recipe is worked through from the top. */
 export function LinesSection({ ref }: { ref: Ref<LinesHandle> }): ReactNode {
   const { t } = useTranslation();
-  const { control, getValues } = useDraftForm();
+  const pantry = usePantry();
+  const { control, getValues, getFieldState, setFocus, subscribe } = useDraftForm();
   const { fields, append, insert, move, remove } = useFieldArray({ control, name: 'lines' });
   const rows = useFirstRows(fields);
-  const [place, setPlace] = useState({ from: 0, scroll: false });
-  const asking = useNextQuestion(place.from);
+  const [from, setFrom] = useState(0);
+  const asking = useNextQuestion(from);
+  // The screen follows the open question from one answer to the next, until the chef types elsewhere.
+  const [attention, setAttention] = useState(0);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && setAttention(0),
+      }),
+    [subscribe],
+  );
 
-  const ask = useCallback((from: number) => setPlace({ from, scroll: true }), []);
-  useImperativeHandle(ref, () => ({ ask }), [ask]);
+  const ask = useCallback((index: number) => {
+    setFrom(index);
+    setAttention((count) => count + 1);
+  }, []);
+  useImperativeHandle(ref, () => ({
+    showFault() {
+      const at = fields.findIndex((_, index) => getFieldState(`lines.${index}`).invalid);
+      if (at < 0) return;
+      if (holdsUpSave(lineState(getValues(`lines.${at}`), pantry))) ask(at);
+      else setFocus(`lines.${at}.qty`);
+    },
+  }));
 
   const add = (line: DraftLine): void => {
-    const from = fields.length;
+    const at = fields.length;
     append(
       line,
-      line.qty || line.doubt ? { shouldFocus: false } : { focusName: `lines.${from}.qty` },
+      line.qty || line.doubt ? { shouldFocus: false } : { focusName: `lines.${at}.qty` },
     );
-    setPlace({ from, scroll: false });
+    setFrom(at);
   };
   const removeWithUndo = useCallback(
     (index: number) => {
@@ -84,7 +106,7 @@ export function LinesSection({ ref }: { ref: Ref<LinesHandle> }): ReactNode {
               key={id}
               index={index}
               asking={index === asking}
-              attention={place.scroll && index === place.from ? place : null}
+              attention={index === asking ? attention : 0}
               onAsk={ask}
               onMove={move}
               onRemove={removeWithUndo}

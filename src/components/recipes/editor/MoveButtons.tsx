@@ -19,7 +19,7 @@ export function MoveButtons({ index, count, onMove }: MoveProps): ReactNode {
         grow
         kind="outline"
         icon="arrow-up"
-        label={t('recipes.editor.moveUp')}
+        label={t('common.moveUp')}
         disabled={index === 0}
         onPress={() => onMove(index, index - 1)}
       />
@@ -27,7 +27,7 @@ export function MoveButtons({ index, count, onMove }: MoveProps): ReactNode {
         grow
         kind="outline"
         icon="arrow-down"
-        label={t('recipes.editor.moveDown')}
+        label={t('common.moveDown')}
         disabled={index === count - 1}
         onPress={() => onMove(index, index + 1)}
       />

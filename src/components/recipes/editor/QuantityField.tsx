@@ -56,7 +56,9 @@ export function QuantityField({ unit, unitLabel, ownUnits, onUnit, ...field }: P
 const styles = StyleSheet.create({
   number: { paddingLeft: space.xs, paddingRight: space.sm },
   unit: {
-    width: 56,
+    minWidth: 56,
+    maxWidth: '55%',
+    paddingHorizontal: 2,
     borderTopRightRadius: radius.field - 1,
     borderBottomRightRadius: radius.field - 1,
     backgroundColor: colors.wash,

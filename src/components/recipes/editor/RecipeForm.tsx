@@ -5,15 +5,12 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type Animated from 'react-native-reanimated';
-import { useAnimatedRef } from 'react-native-reanimated';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { goBack } from '@/components/shell/places';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/ConfirmSheet';
 import { NeedsConnection } from '@/components/ui/Failure';
-import { IconButton } from '@/components/ui/IconButton';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/toast';
@@ -63,7 +60,6 @@ export function RecipeForm({
   const keeper = useDraftKeeper(path, form, start);
   const saving = useSaveDraft(id);
   const upload = useUpload();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const lines = useRef<LinesHandle>(null);
   const [sheet, setSheet] = useState<'paste' | 'discard' | null>(
     pasteFirst && !keeper.restored ? 'paste' : null,
@@ -78,10 +74,7 @@ export function RecipeForm({
       if (id) goBack(parent);
       else router.replace(`/recipes/${saved.id}`);
     })();
-    const faulty = form
-      .getValues('lines')
-      .findIndex((_, at) => form.getFieldState(`lines.${at}`).invalid);
-    if (faulty >= 0 && !form.getFieldState('name').invalid) lines.current?.ask(faulty);
+    if (!form.getFieldState('name').invalid) lines.current?.showFault();
   };
 
   const overtaken = saving.error instanceof Refusal && saving.error.code === 'stale_revision';
@@ -104,9 +97,10 @@ export function RecipeForm({
           title={title}
           parent={parent}
           actions={
-            <IconButton
+            <Button
+              kind="quiet"
               icon="clipboard-outline"
-              label={t('recipes.paste.title')}
+              label={t('recipes.paste.action')}
               onPress={() => setSheet('paste')}
             />
           }
@@ -117,11 +111,11 @@ export function RecipeForm({
             </>
           }
         >
-          <EditorScroll scrollRef={scrollRef}>
+          <EditorScroll>
             <Column>
               {keeper.restored && (
                 <Notice
-                  icon="pencil-outline"
+                  icon="create-outline"
                   title={t('recipes.draft.restored')}
                   message={t('recipes.draft.restoredHint')}
                 >
@@ -137,7 +131,7 @@ export function RecipeForm({
             </Column>
             <LinesSection ref={lines} />
             <PriceSection vatChosen={vatChosen} />
-            <StepsSection scrollRef={scrollRef} />
+            <StepsSection />
             <PhotoSection upload={upload} />
             <ConversionsSection />
           </EditorScroll>

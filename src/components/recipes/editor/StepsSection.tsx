@@ -4,31 +4,30 @@ import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { Reorderable } from '@/components/ui/Reorderable';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
-import { colors, outline, radius, sizes, space } from '@/theme/tokens';
+import { colors, outline, radius, space } from '@/theme/tokens';
 import { StepNumber } from '../StepNumber';
 import { useDraftForm } from './context';
-import type { ScrollRef } from './EditorScroll';
 import { StepSheet } from './StepSheet';
 
 interface RowProps {
   step: DraftStep;
   number: number;
   error?: string;
+  handle: ReactNode;
   onPress(): void;
 }
 
-function StepRow({ step, number, error, onPress }: RowProps): ReactNode {
+function StepRow({ step, number, error, handle, onPress }: RowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const minutes = decimal.safeParse(step.minutes).data;
@@ -53,16 +52,12 @@ function StepRow({ step, number, error, onPress }: RowProps): ReactNode {
           )}
         </Column>
       </Touchable>
-      <Sortable.Handle>
-        <View role="img" aria-label={t('recipes.steps.drag', { number })} style={styles.handle}>
-          <Icon name="reorder-three-outline" size={26} tone="muted" />
-        </View>
-      </Sortable.Handle>
+      {handle}
     </View>
   );
 }
 
-export function StepsSection({ scrollRef }: { scrollRef: ScrollRef }): ReactNode {
+export function StepsSection(): ReactNode {
   const { t } = useTranslation();
   const { control, getValues } = useDraftForm();
   const { fields, append, insert, move, remove } = useFieldArray({ control, name: 'steps' });
@@ -92,23 +87,21 @@ export function StepsSection({ scrollRef }: { scrollRef: ScrollRef }): ReactNode
       hint={fields.length > 1 ? t('recipes.steps.hint') : undefined}
     >
       {fields.length > 0 && (
-        <Sortable.Grid
-          customHandle
-          scrollableRef={scrollRef}
-          rowGap={space.sm}
-          overDrag="vertical"
-          activeItemScale={1.02}
-          activeItemShadowOpacity={0}
-          dragActivationDelay={0}
-          data={fields.map(({ id }, index) => ({
+        <Reorderable
+          items={fields.map(({ id }, index) => ({
             id,
             step: getValues(`steps.${index}`),
             error: (faults?.[index]?.text ?? faults?.[index]?.minutes)?.message,
           }))}
-          renderItem={({ item: { step, error }, index }) => (
-            <StepRow step={step} error={error} number={index + 1} onPress={() => setOpen(index)} />
+          nameOf={(_, index) => t('recipes.steps.step', { number: index + 1 })}
+          renderItem={({ step, error }, index, handle) => (
+            <StepRow
+              {...{ step, error, handle }}
+              number={index + 1}
+              onPress={() => setOpen(index)}
+            />
           )}
-          onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)}
+          onMove={move}
         />
       )}
       {tooMany && <Notice tone="bad" message={tooMany} />}
@@ -148,10 +141,4 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   wide: { alignSelf: 'stretch' },
-  handle: {
-    width: sizes.target,
-    height: sizes.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

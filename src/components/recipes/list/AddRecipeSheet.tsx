@@ -30,7 +30,7 @@ export function AddRecipeSheet({ onClose }: { onClose(): void }): ReactNode {
       <Text tone="muted" align="center">
         {t('recipes.add.or')}
       </Text>
-      <Button icon="pencil-outline" label={t('recipes.add.write')} onPress={open('/recipes/new')} />
+      <Button icon="create-outline" label={t('recipes.add.write')} onPress={open('/recipes/new')} />
     </Sheet>
   );
 }

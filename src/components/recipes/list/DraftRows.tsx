@@ -13,7 +13,7 @@ export function DraftRows({ drafts }: { drafts: Record<string, string> }): React
       {Object.entries(drafts).map(([path, name]) => (
         <Row
           key={path}
-          icon="pencil-outline"
+          icon="create-outline"
           title={name || t('recipes.editor.new')}
           trailing={<Badge tone="pending" label={t('recipes.draft.unsaved')} />}
           onPress={() => router.push(path)}

@@ -17,7 +17,15 @@ const DRAWINGS = {
   ],
 } as const;
 
-/** A recipe's photo, or else its initial on a plate or a pot. */
+/** `SF` for Steak frites, `Ma` for Mayonnaise. */
+function monogram(name: string): string {
+  const [first = '', ...others] = name.match(/\p{L}{3,}/gu) ?? [name];
+  const [initial = '', second = ''] = first;
+  const [next] = others[0] ?? '';
+  return initial.toUpperCase() + (next?.toUpperCase() ?? second);
+}
+
+/** A recipe's photo, or else its monogram on a plate or a pot. */
 export function Thumbnail({ recipe: { photo_key, name, type } }: { recipe: RecipeRow }): ReactNode {
   if (photo_key) return <Photo key={photo_key} photo={photo_key} label="" style={styles.photo} />;
   const [rim, body] = DRAWINGS[type];
@@ -27,9 +35,9 @@ export function Thumbnail({ recipe: { photo_key, name, type } }: { recipe: Recip
         <Path d={rim} fill={colors.wash} />
         <Path d={body} fill={colors.card} />
       </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.initial, type === 'sub' && styles.underLid]}>
-        <Text kind="strong" allowFontScaling={false}>
-          {/[\p{L}\p{N}]/u.exec(name)?.[0].toUpperCase()}
+      <View style={[StyleSheet.absoluteFill, styles.monogram, type === 'sub' && styles.underLid]}>
+        <Text kind="tag" allowFontScaling={false}>
+          {monogram(name)}
         </Text>
       </View>
     </View>
@@ -38,6 +46,6 @@ export function Thumbnail({ recipe: { photo_key, name, type } }: { recipe: Recip
 
 const styles = StyleSheet.create({
   photo: { width: SIZE, height: SIZE, borderRadius: radius.field },
-  initial: { alignItems: 'center', justifyContent: 'center' },
+  monogram: { alignItems: 'center', justifyContent: 'center' },
   underLid: { top: 8 },
 });

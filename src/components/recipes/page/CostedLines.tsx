@@ -1,7 +1,8 @@
 import type { Ingredient } from '@brunoise/core/contract/ingredients';
 import type { Recipe, RecipeLine } from '@brunoise/core/contract/recipes';
 import type { Book } from '@brunoise/core/costing/book';
-import { ONE, toRatio, type Exact } from '@brunoise/core/numbers/exact';
+import { ONE, type Exact } from '@brunoise/core/numbers/exact';
+import { partOf } from '@brunoise/core/recipes/working';
 import { router } from 'expo-router';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -94,7 +95,7 @@ export function CostedLines({ recipe, batches = ONE, ...level }: Props): ReactNo
     <Fragment key={`${index} ${line.ingredient_id ?? line.sub_recipe_id}`}>
       {(index > 0 || level.depth > 0) && <Divider bold />}
       <CostedLine
-        line={{ ...line, qty: toRatio(batches.mul(line.qty)) }}
+        line={partOf(line, batches)}
         asking={index === firstGap && !recipe.archived}
         {...level}
       />

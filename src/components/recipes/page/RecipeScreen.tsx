@@ -95,7 +95,7 @@ export function RecipeScreen(): ReactNode {
             />
             <Button
               grow
-              icon="pencil-outline"
+              icon="create-outline"
               label={t('common.edit')}
               onPress={() => router.push(`/recipes/${id}/edit`)}
             />
