@@ -1,0 +1,79 @@
+import { groupBy } from '@brunoise/core/collections';
+import { invalid } from '@brunoise/core/contract/errors';
+import { day } from '@brunoise/core/contract/fields';
+import type { Check, Period } from '@brunoise/core/contract/haccpChecks';
+import type { Page, PageQuery } from '@brunoise/core/contract/paging';
+import { addDays, eachDate } from '@brunoise/core/schedule/dates';
+import { occurrencesOn, type Occurrence } from '@brunoise/core/schedule/occurrences';
+import { checkKey, judge } from '@brunoise/core/schedule/status';
+import { createTimetable } from '../days/timetable';
+import type { Work } from '../work';
+import type { TaskVersion } from './entities';
+import { recordsIn, type SignedRecord } from './records';
+import { findVersions } from './tasks';
+
+const DAYS_AT_ONCE = 14;
+
+type Unsigned = Omit<Check, 'records' | 'status' | 'flagged'>;
+
+function toUnsigned({ version, date, due_at, missed_at }: Occurrence<TaskVersion>): Unsigned {
+  const { id, revision, name, kind, min_c, max_c, photo_required } = version;
+  const terms = { name, kind, min_c, max_c, photo_required };
+  return { task_id: id, task_revision: revision, date, due_at, missed_at, ...terms };
+}
+
+/** A signed check keeps the terms of its first sign-off, even if an edit took it off the plan. */
+function checksOfDay(planned: Unsigned[], records: SignedRecord[], now: number): Check[] {
+  const signed = groupBy(records, checkKey);
+  const all = new Map([...planned, ...records.toReversed()].map((one) => [checkKey(one), one]));
+  return [...all]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([key, check]) => judge({ ...check, records: signed.get(key) ?? [] }, now));
+}
+
+/** A period's checks, a day at a time. Records are read as they are needed. */
+export async function* checksByDay(
+  work: Work,
+  locationId: string,
+  period: Period,
+): AsyncGenerator<Check[]> {
+  const versions = await findVersions(work, { location_id: locationId });
+  const tasks = [...groupBy(versions, ({ id }) => id).values()];
+  const timetable = createTimetable();
+  for (let from = period.from; from <= period.to; from = addDays(from, DAYS_AT_ONCE)) {
+    const last = addDays(from, DAYS_AT_ONCE - 1);
+    const to = last < period.to ? last : period.to;
+    const records = groupBy(await recordsIn(work, locationId, { from, to }), ({ date }) => date);
+    for (const date of eachDate(from, to)) {
+      const planned = tasks.flatMap((task) => occurrencesOn(task, date, timetable));
+      yield checksOfDay(planned.map(toUnsigned), records.get(date) ?? [], work.now.getTime());
+    }
+  }
+}
+
+const placeOf = (check: Check): string => `${check.date} ${checkKey(check)}`;
+
+/** Checks are not rows, so they are paged here. The cursor is the place of the last one sent. */
+export async function listChecks(
+  work: Work,
+  locationId: string,
+  { from, to }: Period,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Check>> {
+  const after = cursor ? Buffer.from(cursor, 'base64url').toString() : from;
+  const resumeOn = after.slice(0, from.length);
+  if (!day.safeParse(resumeOn).success)
+    throw invalid('Use the next_cursor of the page before.', 'cursor');
+
+  const found: Check[] = [];
+  const rest = { from: resumeOn > from ? resumeOn : from, to };
+  for await (const checks of checksByDay(work, locationId, rest)) {
+    for (const check of checks) if (placeOf(check) > after) found.push(check);
+    if (found.length > limit) break;
+  }
+  const last = found.length > limit ? found[limit - 1] : undefined;
+  return {
+    items: found.slice(0, limit),
+    next_cursor: last ? Buffer.from(placeOf(last)).toString('base64url') : null,
+  };
+}
