@@ -24,7 +24,7 @@ export interface Occurrence<V> {
 function planned<V extends Version>(
   version: V,
   date: string,
-  timetable: Timetable<V>,
+  timetable: Timetable<NoInfer<V>>,
 ): Occurrence<V>[] {
   if (!version.active || !version.weekdays.includes(weekdayOf(date))) return [];
   // When the clocks go forward, 02:30 and 03:30 are one moment.
@@ -41,7 +41,7 @@ function planned<V extends Version>(
 export function occurrencesOn<V extends Version>(
   versions: readonly V[],
   date: string,
-  timetable: Timetable<V>,
+  timetable: Timetable<NoInfer<V>>,
 ): Occurrence<V>[] {
   let standing: Occurrence<V>[] = [];
   for (const version of versions) {

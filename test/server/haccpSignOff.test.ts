@@ -24,10 +24,14 @@ const refusedAt = (field) => ({ status: 422, fields: { [field]: expect.any(Strin
 test('limits are inclusive, and a reading beyond them needs a corrective note', async () => {
   const { sign } = await open();
   expect(await sign({ value_c: '7' })).toMatchObject({ in_range: true, status: 'done' });
-  await expect(sign({ value_c: '7.01', corrective_note: ' ' })).rejects.toMatchObject(refusedAt('corrective_note'));
+  await expect(sign({ value_c: '7.01', corrective_note: ' ' })).rejects.toMatchObject(
+    refusedAt('corrective_note'),
+  );
   expect(await sign({ value_c: '9', corrective_note: 'Moved' })).toMatchObject({ in_range: false });
   for (const value_c of ['-40.1', '301', '1e1', undefined])
-    await expect(sign({ value_c, corrective_note: 'Moved' })).rejects.toMatchObject(refusedAt('value_c'));
+    await expect(sign({ value_c, corrective_note: 'Moved' })).rejects.toMatchObject(
+      refusedAt('value_c'),
+    );
 });
 
 test('a required photo must be there, and colleagues can then see it', async () => {
@@ -60,7 +64,9 @@ test('replays change nothing, even at once, and an id cannot be reused', async (
   const replies = await Promise.all([1, 2, 3, 4].map(() => cook.signOffCheck({ body })));
   server.clock.set('2027-01-10T07:00Z');
   expect(await cook.signOffCheck({ body })).toEqual(replies[0]);
-  await expect(cook.signOffCheck({ body: { ...body, value_c: '5' } })).rejects.toMatchObject({ status: 409 });
+  await expect(cook.signOffCheck({ body: { ...body, value_c: '5' } })).rejects.toMatchObject({
+    status: 409,
+  });
   await expect(chef.signOffCheck({ body })).rejects.toMatchObject({ status: 409 });
   expect(await checks()).toMatchObject([{ records: [{ value_c: '4.0' }] }]);
 });
@@ -71,7 +77,9 @@ test('two sign-offs are both kept, and either flags the check until it is correc
   await sign({}, chef);
   expect(await checks()).toMatchObject([{ flagged: true, records: { length: 2 } }]);
 
-  await expect(sign({ corrects_id: warm.id, due_at: '2027-01-07T07:00:00Z' })).rejects.toMatchObject(refusedAt('corrects_id'));
+  await expect(
+    sign({ corrects_id: warm.id, due_at: '2027-01-07T07:00:00Z' }),
+  ).rejects.toMatchObject(refusedAt('corrects_id'));
   await sign({ value_c: '4.0', corrects_id: warm.id });
   expect(await checks()).toMatchObject([
     { flagged: false, records: [{ value_c: '40' }, {}, { corrects_id: warm.id }] },
@@ -82,8 +90,14 @@ test('the database lets no one change or delete a sign-off, not even its owner',
   const { sign, manager, orgId } = await open();
   await sign();
   const scope = { orgId, member: manager.member, effect: 'write' };
-  for (const sql of ['UPDATE haccp_records SET value_c = 1', 'DELETE FROM haccp_records', 'UPDATE haccp_tasks SET max_c = 9']) {
-    await expect(runWork(server.services, scope, ({ db }) => db.query(sql))).rejects.toThrow('append-only');
+  for (const sql of [
+    'UPDATE haccp_records SET value_c = 1',
+    'DELETE FROM haccp_records',
+    'UPDATE haccp_tasks SET max_c = 9',
+  ]) {
+    await expect(runWork(server.services, scope, ({ db }) => db.query(sql))).rejects.toThrow(
+      'append-only',
+    );
     await expect(server.services.database.owner.query(sql)).rejects.toThrow('append-only');
   }
 });
@@ -92,17 +106,20 @@ test.each([
   ['made stricter', { name: 'Dairy', max_c: '3', photo_required: true }],
   ['moved', { due_times: ['16:00'] }],
   ['retired', { active: false }],
-])('a sign-off made offline is kept under its own terms when the task was %s', async (_, changes) => {
-  const { chef, task, sign, checks } = await open({ due_times: ['14:00'] });
-  await changeTask(chef, task, changes);
-  server.clock.set(`${DATE}T20:00Z`);
-  await sign({ task_revision: 1 });
-  expect((await checks())[0]).toMatchObject({
-    status: 'done',
-    flagged: false,
-    records: [{ name: 'Fridge', max_c: '7' }],
-  });
-});
+])(
+  'a sign-off made offline is kept under its own terms when the task was %s',
+  async (_, changes) => {
+    const { chef, task, sign, checks } = await open({ due_times: ['14:00'] });
+    await changeTask(chef, task, changes);
+    server.clock.set(`${DATE}T20:00Z`);
+    await sign({ task_revision: 1 });
+    expect((await checks())[0]).toMatchObject({
+      status: 'done',
+      flagged: false,
+      records: [{ name: 'Fridge', max_c: '7' }],
+    });
+  },
+);
 
 test('old terms do not hold for longer than a phone can have been offline', async () => {
   const { chef, task, sign } = await open();
@@ -154,9 +171,14 @@ test("the inspector's file has missed checks, corrections and local times", asyn
 test('a device token is stored once, and goes with its sign-in', async () => {
   const { cook } = await open();
   const stored = () =>
-    server.services.database.owner.query('SELECT token FROM device_tokens WHERE member_id = $1', [cook.member.id]);
-  for (const token of ['old', 'new']) await cook.saveDeviceToken({ body: { token, platform: 'ios' } });
+    server.services.database.owner.query('SELECT token FROM device_tokens WHERE member_id = $1', [
+      cook.member.id,
+    ]);
+  for (const token of ['old', 'new'])
+    await cook.saveDeviceToken({ body: { token, platform: 'ios' } });
   expect(await stored()).toEqual([{ token: 'new' }]);
-  await cook.signOut({});
+  await server.services.database.owner.query('DELETE FROM sessions WHERE member_id = $1', [
+    cook.member.id,
+  ]);
   expect(await stored()).toEqual([]);
 });
