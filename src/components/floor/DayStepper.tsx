@@ -19,7 +19,7 @@ import { radius, space } from '@/theme/tokens';
 interface Props {
   date: string;
   today: string;
-  /** Null stands for today, so that a screen left open turns with the day. */
+  /** Given null for today. */
   onChange(date: string | null): void;
   /** There is nothing to step to after today. */
   pastOnly?: boolean;

@@ -31,7 +31,7 @@ export function MiseEditor({ date, items }: { date: string; items: MiseItem[] })
       <Inline gap="none">
         <Column grow>
           <Row
-            icon="pencil-outline"
+            icon="create-outline"
             title={item.label}
             detail={item.assignee_name ?? t('floor.mise.anyone')}
             value={format.quantity(item.qty, item.unit)}

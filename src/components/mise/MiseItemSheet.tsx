@@ -9,6 +9,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { NeedsConnection } from '@/components/ui/Failure';
 import { Inline } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
+import type { Option } from '@/components/ui/PickerSheet';
 import { DeleteButton } from '@/components/ui/removal';
 import { SelectField } from '@/components/ui/SelectField';
 import { useCooking, useFloorRecipes } from '@/hooks/useCooking';
@@ -29,6 +30,13 @@ interface Props {
 }
 
 const BLANK = { label: '', qty: '1', unit: 'batch', recipe_id: null, assignee_id: null };
+
+/** What an item names stays a choice, also once it is archived or has left. */
+function including(options: Option[], id?: string | null, name?: string | null): Option[] {
+  return id && name && !options.some((option) => option.id === id)
+    ? [{ id, name }, ...options]
+    : options;
+}
 
 export function MiseItemSheet({ date, item, onClose }: Props): ReactNode {
   const { t } = useTranslation();
@@ -78,7 +86,7 @@ export function MiseItemSheet({ date, item, onClose }: Props): ReactNode {
                 yield: format.quantity(recipe.yield_qty, recipe.yield_unit),
               })
             }
-            options={options}
+            options={including(options, recipe?.id, recipe?.name)}
             value={chosen.value}
             onChange={chooseRecipe}
           />
@@ -108,7 +116,7 @@ export function MiseItemSheet({ date, item, onClose }: Props): ReactNode {
             name="assignee_id"
             label={t('floor.mise.assignee')}
             none={t('floor.mise.anyone')}
-            options={options}
+            options={including(options, item?.assignee_id, item?.assignee_name)}
           />
         )}
       </Loaded>

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayStepper } from '@/components/floor/DayStepper';
+import { useChosenDate } from '@/components/floor/useChosenDate';
 import { Screen } from '@/components/shell/Screen';
 import { Loaded } from '@/components/ui/Loaded';
 import { useIdentity } from '@/hooks/useIdentity';
@@ -12,7 +13,7 @@ export function MiseScreen(): ReactNode {
   const { t } = useTranslation();
   const { leads } = useIdentity();
   const kitchenClock = useKitchenClock();
-  const [date, setDate] = useState<string | null>(null);
+  const [date, setDate] = useChosenDate();
   const today = kitchenClock.data?.today;
 
   return (

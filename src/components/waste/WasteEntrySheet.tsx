@@ -37,7 +37,7 @@ export function WasteEntrySheet({ entry, clock, onClose }: Props): ReactNode {
         {cost !== undefined && (
           <Row
             title={t('floor.waste.cost')}
-            value={cost ? format.money(cost) : t('floor.waste.costUnknown')}
+            value={cost ? format.money(cost) : t('floor.waste.notKnown')}
           />
         )}
       </RowGroup>

@@ -36,12 +36,11 @@ export function WasteList({ date, clock }: { date: string; clock: KitchenClock }
   const [opened, setOpened] = useState<ShownWaste | null>(null);
 
   const renderRow = (entry: ShownWaste): ReactNode => {
-    const { name, qty, unit, reason, logged_at, logged_by_name, queueState = 'sent' } = entry;
-    const facts = [t(`floor.waste.reasons.${reason}`), clock.time(logged_at), logged_by_name];
+    const { name, qty, unit, reason, logged_at, queueState = 'sent' } = entry;
     return (
       <Row
         title={name}
-        detail={facts.filter(Boolean).join(' · ')}
+        detail={`${clock.time(logged_at)} · ${t(`floor.waste.reasons.${reason}`)}`}
         value={format.quantity(qty, unit)}
         trailing={<Standing entry={entry} />}
         onPress={() => (queueState === 'sent' ? setOpened(entry) : router.push('/queue'))}

@@ -2,6 +2,7 @@ import type { FloorItem } from '@brunoise/core/contract/cooking';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayStepper } from '@/components/floor/DayStepper';
+import { useChosenDate } from '@/components/floor/useChosenDate';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
@@ -16,7 +17,7 @@ export function WasteScreen(): ReactNode {
   const { t } = useTranslation();
   const kitchenClock = useKitchenClock();
   const recent = useRecentWaste();
-  const [date, setDate] = useState<string | null>(null);
+  const [date, setDate] = useChosenDate();
   const [picking, setPicking] = useState(false);
   const [item, setItem] = useState<FloorItem | null>(null);
 
@@ -25,9 +26,6 @@ export function WasteScreen(): ReactNode {
     setPicking(false);
     setDate(null);
   };
-  const form = item && (
-    <WasteSheet item={item} onLogged={showLogged} onClose={() => setItem(null)} />
-  );
   const footer = (
     <>
       <RecentItems items={recent} onPick={setItem} />
@@ -53,7 +51,7 @@ export function WasteScreen(): ReactNode {
       {picking && !item && (
         <WastePicker recent={recent} onPick={setItem} onClose={() => setPicking(false)} />
       )}
-      {form}
+      {item && <WasteSheet item={item} onLogged={showLogged} onClose={() => setItem(null)} />}
     </Screen>
   );
 }

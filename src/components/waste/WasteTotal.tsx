@@ -14,12 +14,13 @@ export function WasteTotal({ entries }: { entries: WasteEntry[] }): ReactNode {
     unknown > 0 && t('floor.waste.unknown', { count: unknown }),
     waiting > 0 && t('floor.waste.waiting', { count: waiting }),
   ].filter(Boolean);
+  const known = gaps.length > 0 ? t('floor.waste.atLeast', { cost }) : cost;
   return (
     <Card>
       <Stat
         size="hero"
         label={t('floor.waste.total')}
-        value={gaps.length > 0 ? t('floor.waste.atLeast', { cost }) : cost}
+        value={unknown + waiting < entries.length ? known : t('floor.waste.notKnown')}
         detail={gaps.join(' ')}
       />
     </Card>

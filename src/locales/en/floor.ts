@@ -68,6 +68,7 @@ export const floor = {
     cost: 'Cost',
     total: 'Cost of waste',
     atLeast: 'at least {{cost}}',
+    notKnown: 'Not known',
     costUnknown: 'cost unknown',
     unknown_one: '{{count}} entry has no cost, since a price or a conversion was missing.',
     unknown_other: '{{count}} entries have no cost, since a price or a conversion was missing.',
