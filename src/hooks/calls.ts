@@ -1,4 +1,5 @@
 import { effectOf } from '@brunoise/core/contract/call';
+import { cookingCalls } from '@brunoise/core/contract/cooking';
 import { contract, type CallName } from '@brunoise/core/contract/index';
 import { ingredientCalls } from '@brunoise/core/contract/ingredients';
 import { allPages, type Page } from '@brunoise/core/contract/paging';
@@ -80,7 +81,8 @@ export function useList<Name extends ListName>(
 /** Marks stale whatever a call may have changed. Only a costing call changes the recipe book. */
 export function refreshAfter(queryClient: QueryClient, name: CallName): Promise<void> {
   const effect = effectOf(contract[name]);
-  const isBook = (read: string): boolean => read in recipeCalls || read in ingredientCalls;
+  const isBook = (read: string): boolean =>
+    read in recipeCalls || read in ingredientCalls || read in cookingCalls;
   return queryClient.invalidateQueries({
     predicate: ({ queryKey }) =>
       effect === 'costing' || (effect === 'write' && !isBook(String(queryKey[0]))),

@@ -26,7 +26,7 @@ export interface Formats extends NumberFormats {
   moment(instant: string): string;
 }
 
-const WORDED_UNITS = ['piece', 'portion', 'batch', 'cup', 'fl_oz'] as const;
+const WORDED_UNITS = ['piece', 'portion', 'batch', 'cup', 'fl_oz', 'l'] as const;
 
 function createFormats(currency: string): Formats {
   const numbers = createNumberFormats(getLocales()[0].languageTag.replace(/@.*/, ''), currency);

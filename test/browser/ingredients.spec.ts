@@ -41,9 +41,9 @@ test('a new ingredient takes its measure from the unit of its price', async ({ p
   await field(page, 'Name').fill('Olive oil');
   await field(page, 'Price').fill('8.50');
   await button(page, 'Unit: kg').click();
-  await page.getByRole('radio', { name: 'l', exact: true }).click();
+  await page.getByRole('radio', { name: 'L', exact: true }).click();
   await button(page, 'Save').click();
-  await expect(button(page, /^Olive oil/)).toContainText('€8.50 / l');
+  await expect(button(page, /^Olive oil/)).toContainText('€8.50 / L');
 });
 
 test('an offer is compared, switched to, and voided', async ({ page, kitchen: { chef } }) => {

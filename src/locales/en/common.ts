@@ -70,6 +70,9 @@ export const common = {
     cup_other: 'cups',
     fl_oz_one: 'fl oz',
     fl_oz_other: 'fl oz',
+    // A small l beside figures reads as a 1.
+    l_one: 'L',
+    l_other: 'L',
   },
   unitPicker: {
     own: 'For this item',
