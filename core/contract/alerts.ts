@@ -13,6 +13,7 @@ const hurtDish = z.object({
   new_margin: figure,
   was_complete: z.boolean(),
   complete: z.boolean(),
+  below_target: z.boolean(),
   newly_below: z.boolean(),
 });
 export type HurtDish = z.output<typeof hurtDish>;

@@ -68,7 +68,6 @@ const fixes = z.object({
   /** Of the recipe that the fixes were worked out for. */
   revision: z.number(),
   complete: z.boolean(),
-  target_margin_pct: figure,
   menu_price: z
     .object({ from: figure, to: figure, price_includes_vat: z.boolean(), margin_pct: figure })
     .nullable(),

@@ -57,6 +57,7 @@ export function hurtDishes(ingredientId: string, before: Reach, after: Reach): H
       new_margin: toDecimal(margin.pct),
       was_complete: was.complete,
       complete,
+      below_target: margin.belowTarget,
       newly_below: margin.belowTarget && !was.margin.belowTarget,
     };
     return { dish, fall: Number(dish.old_margin) - Number(dish.new_margin) };

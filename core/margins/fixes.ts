@@ -84,11 +84,10 @@ export function findFixes(
   book: Book<NamedIngredient>,
   quotes: readonly Quote[],
 ): Fixes {
-  const { id, revision, complete, target_margin_pct, below_target } = recipe;
+  const { id, revision, complete, below_target } = recipe;
   return {
     revision,
     complete,
-    target_margin_pct,
     menu_price: below_target ? menuPriceFix(recipe, book.costOf(id)) : null,
     suppliers: below_target ? supplierFixes(recipe, book, quotes) : [],
   };

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/theme/tokens';
+
+interface Props {
+  summary: ReactNode;
+  open: boolean;
+  onToggle(): void;
+  children: ReactNode;
+}
+
+/** A row that opens in place. */
+export function Disclosure({ summary, open, onToggle, children }: Props): ReactNode {
+  return (
+    <View>
+      <Touchable aria-expanded={open} onPress={onToggle} style={styles.summary}>
+        <Column gap="xs" grow>
+          {summary}
+        </Column>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
+      </Touchable>
+      {open && (
+        <Column gap="sm" style={styles.details}>
+          {children}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xs,
+  },
+  details: { padding: space.md, paddingTop: 0 },
+});
