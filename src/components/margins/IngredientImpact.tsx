@@ -26,7 +26,7 @@ function Limit({ ingredient, limit }: Props & { limit: PriceLimit }): ReactNode 
   const { price_per_base, recipe_name, headroom_pct, below_target_count: count } = limit;
   return (
     <Column gap="sm">
-      {price_per_base && (
+      {price_per_base && recipe_name && (
         <Card>
           <Inline wrap justify="space-between">
             <Stat

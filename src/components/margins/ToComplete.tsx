@@ -49,7 +49,7 @@ function GapSummary({ gap }: { gap: MenuGap }): ReactNode {
   const { kind, name, unit, dish_count, dish_names } = gap;
   return (
     <Column gap="none">
-      <Text>{t(`margins.menu.gaps.${kind}`, { name, unit: unit && format.unit(unit) })}</Text>
+      <Text>{t(`margins.menu.gaps.${kind}`, { name, unit: format.unit(unit ?? '') })}</Text>
       <Text kind="small" tone="muted">
         {dish_count > 0
           ? t('margins.menu.holdsUp', { names: someNames(dish_names, dish_count, format) })

@@ -10,6 +10,7 @@ import { NumberField } from '@/components/ui/NumberField';
 import { Text } from '@/components/ui/Text';
 import { TextTabs } from '@/components/ui/TextTabs';
 import { useFormat } from '@/hooks/useFormat';
+import { FromTo } from './FromTo';
 import { readDraft, type TrialDraft } from './trialDrafts';
 
 interface Props {
