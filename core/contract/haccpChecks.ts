@@ -81,8 +81,9 @@ export interface Period {
 }
 
 function checkPeriod({ from, to }: Partial<Period>, context: z.RefinementCtx): void {
-  const fault = (message: string): void => context.addIssue({ code: 'custom', path: ['to'], message });
-  if (Boolean(from) !== Boolean(to)) fault('Send both from and to');
+  const fault = (message: string): void =>
+    context.addIssue({ code: 'custom', path: ['to'], message });
+  if ((from === undefined) !== (to === undefined)) fault('Send both from and to');
   const days = from && to ? daysBetween(from, to) : 0;
   if (days < 0) fault('End on or after the first day');
   if (days >= LONGEST_PERIOD_DAYS) fault('Choose a year at most');

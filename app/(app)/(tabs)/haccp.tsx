@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/components/shell/Mishaps';
+export { HaccpScreen as default } from '@/components/haccp/HaccpScreen';
