@@ -36,8 +36,13 @@ interface Term {
 
 type Mark = DecimalMark | null;
 
-const SIZE =
-  /^(heap(?:ed|ing)|level|rounded|scant|generous|good|small|medium|large|big|fat|thick|thin) (.+)/i;
+const SIZES = 'heaped|heaping|level|rounded|scant|generous|good|small|medium|large|big|thick|thin';
+const SIZE = new RegExp(`^(${SIZES}|fat) (.+)`, 'i');
+const ROUGHLY = new RegExp(
+  String.raw`^(?:(?:about|approx\.?|approximately|around|roughly|ca\.?|${SIZES}) |[~±] ?)`,
+  'i',
+);
+const AND_A_HALF = /^and a half\b ?/i;
 
 function readUnit(text: string): Omit<Term, 'values'> {
   const [, size, after = text] = SIZE.exec(text) ?? [];
@@ -56,6 +61,11 @@ function readTerm(text: string, mark: Mark): Term | null {
   if (values.every((value) => toDecimal(value) === '0')) return null;
 
   const { unit, rest } = quantity;
+  if (AND_A_HALF.test(rest)) {
+    const more = values.map((value) => value.add('1/2'));
+    const tail = readTerm(`1 ${unit ?? ''} ${rest.replace(AND_A_HALF, '')}`, mark);
+    return tail && { ...tail, values: more };
+  }
   if (unit) return { values, unit, asides: [], rest };
   const [dozen] = /^dozen\b ?/i.exec(rest) ?? [];
   if (dozen) return { values: values.map((v) => v.mul(12)), ...readUnit(rest.slice(dozen.length)) };
@@ -63,7 +73,9 @@ function readTerm(text: string, mark: Mark): Term | null {
   const term = { values, ...readUnit(counted) };
   // "70% chocolate", "5-spice" and "2 cm ginger" count nothing.
   const joined = counted === rest && rest !== '' && !text.endsWith(` ${rest}`);
-  const noCount = joined ? /^(?:-?\p{L}|[%°"”'])/u : /^(?:[%°]|(?:[cm]m|inch(?:es)?)\b)/i;
+  const noCount = joined
+    ? /^(?:-?\p{L}|(?:-[\d.,]+ ?)?[%°"”'])/u
+    : /^(?:[%°]|(?:[cm]m|inch(?:es)?)\b)/i;
   return !term.unit && noCount.test(rest) ? null : term;
 }
 
@@ -157,7 +169,8 @@ const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven tw
 function inDigits(text: string): string {
   return text
     .replace(/^(?:a )?half (?!and |& )(?:of )?(?:an? )?/i, '½ ')
-    .replace(/^an? (?!(?:few|little|bit|couple|lot|touch|small amount)\b)/i, '1 ')
+    .replace(/^a quarter (?:of )?(?:an? )?/i, '¼ ')
+    .replace(/^an? (?!(?:few|little|bit|couple|lot|touch|third|small amount)\b)/i, '1 ')
     .replace(/^(?=(?:pinch|dash|splash|knob|handful|bunch|sprig|drizzle) )/i, '1 ')
     .replace(/^[a-z]+(?= (?!spice))/i, (word) =>
       String(NUMBER_WORDS.indexOf(word.toLowerCase()) + 1 || word),
@@ -169,8 +182,7 @@ function inDigits(text: string): string {
 
 /** Reads the amount that a tidied text starts with. Null where it starts with none. */
 export function readAmount(text: string, mark: Mark): AmountReading | null {
-  const [about = ''] =
-    /^(?:(?:about|approx\.?|approximately|around|roughly|ca\.?) |[~±] ?)/i.exec(text) ?? [];
+  const [about = ''] = ROUGHLY.exec(text) ?? [];
   const spelled = inDigits(text.slice(about.length));
   const first = readTerm(spelled, mark);
   if (!first) return null;

@@ -1,6 +1,7 @@
 import type { DecimalMark } from '../numbers/typed';
 import { isNamedUnit } from '../units/standard';
 import { readAmount, type AmountReading, type Doubt } from './amount';
+import { cellsOf, splitLabel, trimPunctuation } from './text';
 import { isContainer, knownUnit, readKitchenUnit } from './units';
 
 export interface PastedLine {
@@ -18,46 +19,14 @@ export interface PastedLine {
 }
 
 type Mark = DecimalMark | null;
+/** Its label is its rest, unless a word was taken off that may be part of a name: "pot barley". */
+type Reading = AmountReading & { label?: string };
 
 /** No line of a recipe is longer, and the patterns below need not be quick on one that is. */
 export const LONGEST_LINE = 400;
 
-const BULLET = /^(?:[•·▪▫◦‣⁃●○■□▢☐☑✓✔*>+\uf0b7] ?|[-–—]+ ?|\[[ x]?\] ?)+/i;
-/** A comma parts cells only where it is neither a decimal mark nor followed by a space. */
-const CELL_BORDER = /[\t|;]|(?<=\p{L}),(?=\d)|(?<=\d),(?=\p{L})/u;
-
-/** A row without its bullet, emphasis, spare spaces and the marks that only group thousands. */
-export function tidy(row: string): string {
-  return row
-    .replace(/(\d)[\u00a0\u2009\u202f'’](?=\d{3}(?!\d))/g, '$1')
-    .replace(/[\u200b\ufeff\u00ad]|\*\*/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .replace(BULLET, '');
-}
-
-function trimPunctuation(text: string): string {
-  return text.replace(/^[ ,.:;=–—-]+|[ ,.:;=*–—-]+$/g, '');
-}
-
-/** `garlic (peeled), crushed` is garlic, with two notes. */
-function splitLabel(label: string): { name: string; notes: string[] } {
-  const notes: string[] = [];
-  const outside = label.replace(/ ?\(+([^()]*)\)+/g, (_, inside: string) => {
-    notes.push(inside);
-    return '';
-  });
-  const plain = trimPunctuation(outside).replace(/^(?:(?:of|de) |d['’])/, '');
-  const cut = plain.search(
-    /,(?!\d)|[;:]| [-–—] | (?:to (?:taste|serve|garnish|finish)|as (?:needed|required)|for \p{L}+ing|for garnish|plus|optional)\b/iu,
-  );
-  return cut < 0
-    ? { name: plain, notes }
-    : { name: plain.slice(0, cut).trim(), notes: [...notes, plain.slice(cut)] };
-}
-
 /** Takes a second measure and a container off the name: `400g/14oz tin of tomatoes`. */
-function withoutPackaging(amount: AmountReading, mark: Mark): AmountReading {
+function withoutPackaging(amount: AmountReading, mark: Mark): Reading {
   let { rest, asides } = amount;
   const take = (after: string): void => {
     asides = [...asides, rest.slice(0, rest.length - after.length).replace('/', '')];
@@ -68,9 +37,10 @@ function withoutPackaging(amount: AmountReading, mark: Mark): AmountReading {
     if (!other) break;
     take(other.rest);
   }
+  const label = rest;
   const pack = amount.bare ? null : readKitchenUnit(rest);
   if (pack?.rest && isContainer(pack.unit)) take(pack.rest);
-  return { ...amount, rest, asides };
+  return { ...amount, rest, asides, label };
 }
 
 /** A number this large after a name is more often its grade than a count: "flour 405". */
@@ -91,7 +61,9 @@ function readAfterName(text: string, mark: Mark): AmountReading | null {
       );
     // In "oil (up to 2 tbsp)" or "salt, 10 g per litre" the amount is only a remark.
     const remark =
-      name.lastIndexOf('(') > name.lastIndexOf(')') || /^(?:per |each|\/ ?\p{L})/iu.test(note);
+      name.lastIndexOf('(') > name.lastIndexOf(')') ||
+      (gap.includes('(') && !amount.rest.startsWith(')')) ||
+      /^(?:per |each|\/ ?\p{L})/iu.test(note);
     return {
       ...amount,
       doubt: amount.doubt ?? (grade || remark ? 'no_quantity' : null),
@@ -101,9 +73,12 @@ function readAfterName(text: string, mark: Mark): AmountReading | null {
   return null;
 }
 
-function readWords(text: string, mark: Mark): AmountReading | null {
+/** "plus 20 g for the tin", "or 1 tsp dried", "per person": the amount is not the whole story. */
+const FURTHER_AMOUNT = /(?:\bplus|\+|^ (?:or|and)) ?[\d¼-¾⅐-⅞]|\bper \p{L}/iu;
+
+function readWords(text: string, mark: Mark): Reading | null {
   const [, part, fruit = ''] =
-    /^((?:(?:finely )?grated |the )?(?:juice|zest|rind)(?: (?:and|&) (?:juice|zest))?) (?:of |from )?(.+)/i.exec(
+    /^((?:(?:finely )?grated |the )?(?:juice|zest|rind|peel)(?: (?:and|&) (?:juice|zest))?) (?:of |from )?(.+)/i.exec(
       text,
     ) ?? [];
   const ofFruit = part ? readAmount(fruit, mark) : null;
@@ -119,7 +94,10 @@ function readWords(text: string, mark: Mark): AmountReading | null {
   const amount = withoutPackaging(leading, mark);
   const { name, notes } = splitLabel(amount.rest);
   const second = readAfterName(name, mark);
-  if (!second || second.bare) return amount;
+  if (!second || second.bare) {
+    const further = notes.some((note) => FURTHER_AMOUNT.test(note));
+    return { ...amount, doubt: amount.doubt ?? (further ? 'several_quantities' : null) };
+  }
   return {
     ...second,
     doubt: 'several_quantities',
@@ -152,12 +130,7 @@ function readCells(cells: string[], mark: Mark): AmountReading | null {
   };
 }
 
-/** A row's filled cells. Text that is no table has one. */
-export function cellsOf(row: string): string[] {
-  return row.split(CELL_BORDER).map(tidy).filter(Boolean);
-}
-
-function readEither(raw: string, mark: Mark): AmountReading | null {
+function readEither(raw: string, mark: Mark): Reading | null {
   const cells = cellsOf(raw);
   return (cells.length > 1 ? readCells(cells, mark) : null) ?? readWords(cells.join(', '), mark);
 }
@@ -167,8 +140,8 @@ export function readLine(text: string, mark: Mark): PastedLine {
   const raw = text.trim();
   const readable = raw.length <= LONGEST_LINE;
   const amount = readable ? readEither(raw, mark) : null;
-  const label = amount?.rest ?? cellsOf(raw).join(', ');
-  const { name, notes } = readable ? splitLabel(label) : { name: label, notes: [] };
+  const rest = amount?.rest ?? cellsOf(raw).join(', ');
+  const { name, notes } = readable ? splitLabel(rest) : { name: rest, notes: [] };
   const note = [...(amount?.asides ?? []), ...notes].map(trimPunctuation).filter(Boolean);
   const { options = [], doubt = 'no_quantity' } = amount ?? {};
   return {
@@ -177,7 +150,7 @@ export function readLine(text: string, mark: Mark): PastedLine {
     unit: options[0]?.unit ?? null,
     name,
     note: note.join(', ') || null,
-    label,
+    label: amount?.label ?? rest,
     doubt: doubt && { kind: doubt, options },
   };
 }

@@ -21,6 +21,7 @@ export function createMatcher<T extends Matchable>(items: readonly T[]): Matcher
   const names = items.map(({ name }) => nameWords(name));
   const byKey = new Map<string, T[]>();
   items.forEach((item, at) => append(byKey, names[at]?.join(' ') ?? '', item));
+  byKey.delete('');
   const named = (name: string): T[] => byKey.get(nameKey(name)) ?? [];
   let similarTo: ReturnType<typeof createSimilarNames> | undefined;
 
@@ -36,8 +37,8 @@ export function createMatcher<T extends Matchable>(items: readonly T[]): Matcher
   };
 
   return (line) => {
-    const whole = named(line.label);
-    const [item, ...twins] = whole.length > 0 ? whole : named(line.name);
+    const spellings = [line.label, line.label.split(', ', 2).join(' '), line.name];
+    const [item, ...twins] = spellings.map(named).find((found) => found.length > 0) ?? [];
     if (item && twins.length > 0) return { kind: 'unsure', candidates: [item, ...twins] };
     if (item) {
       const inName = ` ${nameKey(item.name)} `;

@@ -1,16 +1,19 @@
 import { detectDecimalMark, type DecimalMark } from '../numbers/typed';
 import type { Amount } from './amount';
-import { LONGEST_LINE, readLine, tidy, type PastedLine } from './line';
+import { LONGEST_LINE, readLine, type PastedLine } from './line';
 import {
   afterNumbering,
   isAside,
+  isListed,
   isOrder,
   isProse,
+  isSubheading,
   isTableHeader,
   readHeading,
   readOutput,
   type Part,
 } from './rows';
+import { isBulleted, tidy } from './text';
 
 export interface PastedRecipe {
   title: string | null;
@@ -21,6 +24,14 @@ export interface PastedRecipe {
   /** Every other row: "For the sauce:", "Prep 10 min", an introduction. */
   remarks: string[];
 }
+
+interface Layout {
+  /** The lines have a heading, so what stands above it is an introduction. */
+  headed: boolean;
+  firstRowAlone: boolean;
+}
+
+const NO_TITLE = /^for |^salt(?:$| and | & )|\b(?:to taste|as needed)\b/i;
 
 /** Sorts rows one at a time, since what a row is depends on those above it. */
 class RecipeReader {
@@ -33,17 +44,19 @@ class RecipeReader {
     remarks: [],
   };
   private readonly mark: DecimalMark | null;
+  private readonly layout: Layout;
   private part: Part | null = null;
   /** The row above was a step that stopped in mid-sentence. */
   private stepRunsOn = false;
 
-  constructor(mark: DecimalMark | null) {
+  constructor(mark: DecimalMark | null, layout: Layout) {
     this.mark = mark;
+    this.layout = layout;
   }
 
   read(raw: string): void {
     const { steps, remarks } = this.recipe;
-    const text = tidy(raw).replace(/^#+ /, '');
+    const text = tidy(raw);
     const runsOn = this.stepRunsOn && /^\s*\p{Ll}/u.test(raw);
     this.stepRunsOn = false;
     if (!/[\p{L}\p{N}]/u.test(text)) return;
@@ -104,37 +117,39 @@ class RecipeReader {
     const { lines, steps, remarks } = this.recipe;
     const line = readLine(raw, this.mark);
     const counted = line.unit !== null && /^[\d¼-¾⅐-⅞]/.test(text);
-    // "1 Heat the oil." is a step whose number has no full stop.
-    const bareStep = /^\d{1,2} (\p{Lu}.*)/u.exec(text)?.[1];
-    const marked =
-      /^\s*(?:#|\*\*.*\*\*\s*$)/.test(raw) || text.endsWith(':') || /^for the /i.test(text);
     const prose = text.length > LONGEST_LINE || (!counted && isProse(text));
-    const titled = this.atTop && !this.recipe.title && !prose && /^\s*(?:[\p{L}#]|\*\*)/u.test(raw);
+    const bareStep = line.unit === 'piece' ? this.afterBareNumber(text) : null;
+    const mayBeTitle = this.atTop && !this.recipe.title && !prose && !isBulleted(raw);
 
-    if (bareStep && line.unit === 'piece' && isProse(bareStep)) this.addStep(bareStep, text);
-    else if (titled && this.takeTitle(text, line)) return;
-    else if (marked && !line.unit && !prose) this.addSubheading(text);
-    else if (this.part === 'method') {
+    if (bareStep) this.addStep(bareStep, text);
+    else if (mayBeTitle && this.takeTitle(text, line)) return;
+    else if (this.atTop && this.layout.headed && !counted) remarks.push(text);
+    else if (isSubheading(raw, text) && !counted && !prose) {
+      remarks.push(text);
+      if (this.atTop) this.part = 'ingredients';
+    } else if (this.part === 'method') {
       if (counted && !isProse(text)) lines.push(line);
       else steps.push(text);
-    } else if (!prose || (this.part === 'ingredients' && !isOrder(text) && !/[.!]$/.test(text))) {
-      lines.push(line);
-    } else if (this.atTop && !isOrder(text)) remarks.push(text);
+    } else if (!prose || (this.part === 'ingredients' && isListed(raw, text))) lines.push(line);
+    else if (this.atTop && !isOrder(text)) remarks.push(text);
     else this.addStep(text, text);
   }
 
-  private addSubheading(text: string): void {
-    this.recipe.remarks.push(text);
-    if (this.atTop) this.part = 'ingredients';
+  /** "1 Heat the oil." is a step whose number has no full stop. "1 Onion" is not. */
+  private afterBareNumber(text: string): string | null {
+    const [, number, step = ''] = /^(\d{1,2}) (\p{Lu}.*)/u.exec(text) ?? [];
+    const { length } = this.recipe.steps;
+    const expected = isOrder(step) || this.part === 'method' || (length > 0 && isProse(step));
+    return Number(number) === length + 1 && expected ? step : null;
   }
 
-  /** "Leek soup" and "Leek soup (serves 4)" are titles. "Salt to taste" is a line. */
+  /** "Leek soup (serves 4)" is a title, and "Salt to taste" a line. "Three bean salad" can be either. */
   private takeTitle(text: string, line: PastedLine): boolean {
     const [, name, output = ''] = /^(.+?)(?: ?[(,]| [-–—] )([^(),]+)\)?$/.exec(text) ?? [];
+    const setApart = this.layout.headed || (this.layout.firstRowAlone && !/^\d/.test(text));
+    const isLine = line.unit ? line.unit !== 'piece' || !setApart : NO_TITLE.test(text);
     if (name && this.takeOutput(output)) this.recipe.title = name;
-    else if (!line.unit && !/^for |\b(?:to taste|as needed)\b/i.test(text)) {
-      this.recipe.title = text.replace(/^(?:recipe|title): |:$/gi, '');
-    }
+    else if (!isLine) this.recipe.title = text.replace(/^(?:recipe|title): |:$/gi, '');
     return this.recipe.title !== null;
   }
 
@@ -146,7 +161,11 @@ class RecipeReader {
 
 /** Reads a pasted recipe. Each row with a letter or digit ends up in it, bar bare headings. */
 export function readRecipe(text: string): PastedRecipe {
-  const reader = new RecipeReader(detectDecimalMark(text.match(/\d+(?:[.,]\d+)*/g) ?? []));
-  for (const row of text.split(/\r\n|[\n\r\u2028\u2029]/)) reader.read(row);
+  const rows = text.trim().split(/\r\n|[\n\r\u2028\u2029]/);
+  const reader = new RecipeReader(detectDecimalMark(text.match(/\d+(?:[.,]\d+)*/g) ?? []), {
+    headed: rows.some((row) => readHeading(tidy(row))?.part === 'ingredients'),
+    firstRowAlone: rows[1]?.trim() === '' && rows[3]?.trim() !== '',
+  });
+  for (const row of rows) reader.read(row);
   return reader.recipe;
 }

@@ -1,7 +1,7 @@
 import type { DecimalMark } from '../numbers/typed';
 import { fold } from '../text';
 import { readAmount, type Amount } from './amount';
-import { cellsOf } from './line';
+import { cellsOf, isBulleted } from './text';
 
 export type Part = 'ingredients' | 'method' | 'notes';
 
@@ -63,7 +63,7 @@ export function readOutput(text: string, mark: DecimalMark | null): Output | 'un
 }
 
 const TIMING =
-  /^\P{L}*(?:prep(?:aration)?|cook(?:ing)?|bak(?:e|ing)|rest(?:ing)?|total|active|ready in)(?: time\b|:| \d[^.]{0,12}$)/iu;
+  /^\P{L}*(?:\p{L}+ time ?[:\d]|(?:prep(?:aration)?|cook(?:ing)?|bak(?:e|ing)|total|ready in)(?: time\b|:| \d[^.]{0,12}$))/iu;
 const ASIDE =
   /^(?:https?:\/\/|www\.|(?:source|author|notes?|tips?|course|cuisine|calories|difficulty|allergens):|\d+ ?(?:min(?:ute)?s?|h(?:ou)?rs?|kcal)\.?$)/i;
 
@@ -92,4 +92,14 @@ export function afterNumbering(text: string): string | null {
   const numbering =
     /^(?:(?:step|stap|schritt|[eé]tape|paso) ?\d{1,3}\b[ .:)–-]*|\(?\d{1,3}(?:\.?\)|[.:](?!\d)) ?)/i;
   return numbering.test(text) ? text.replace(numbering, '') : null;
+}
+
+/** "For the sauce", "Topping:", or a row set in bold. */
+export function isSubheading(raw: string, text: string): boolean {
+  return /^(?:#|\*\*.*\*\*$)/.test(raw.trim()) || /^for the |:$/i.test(text);
+}
+
+/** Whether a wordy row among the ingredients is still one of them. */
+export function isListed(raw: string, text: string): boolean {
+  return !isOrder(text) && (isBulleted(raw) || !/[.!]$/.test(text));
 }

@@ -8,7 +8,7 @@ import { nameKey } from './names';
 const CONTAINERS =
   'bag bar block bottle box can carton container jar pack package packet pot punnet sachet tin tub tube';
 const MEASURES =
-  'bulb bunch clove cube dash drizzle drop handful head knob ladle leaf loaf pinch rasher scoop sheet slice splash sprig stalk stick ' +
+  'bulb bunch clove cube dash drizzle drop glass handful head knob ladle leaf loaf pinch pod rasher scoop sheet slice splash spoon spoonful sprig stalk stick ' +
   'blik bos bosje snuf snufje takje teen teentje bund dose prise zehe botte brin gousse pincée tranche diente lata pizca';
 
 const KITCHEN_UNITS = new Map(
@@ -39,7 +39,7 @@ export function readKitchenUnit(text: string): { unit: string; rest: string } | 
   for (const [spelling, unit] of SPOONS) {
     if (spelling.test(text)) return { unit, rest: text.replace(spelling, '').trim() };
   }
-  const [whole = '', word = ''] = /^(\p{L}+)(?:\(s\))?(?= |$)/u.exec(text) ?? [];
+  const [whole = '', word = ''] = /^(\p{L}+)(?:\(s\))?(?=[ )]|$)/u.exec(text) ?? [];
   const unit = KITCHEN_UNITS.get(nameKey(word));
   return unit ? { unit, rest: text.slice(whole.length).trim() } : null;
 }

@@ -8,12 +8,14 @@ export type Cell = string | number | null | { decimal: string | null };
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\ufeff';
 
+/** A decimal that reads one way: 1.125 could be taken for a thousand and more, 1.1250 cannot. */
+export function spellDecimal(decimal: string, mark: DecimalMark): string {
+  return decimal.replace('.', mark) + (decimal.at(-4) === '.' && isAmbiguous(decimal) ? '0' : '');
+}
+
 function spell(cell: Cell, mark: DecimalMark): string {
   if (cell === null || typeof cell === 'string') return cell ?? '';
-  const decimal = typeof cell === 'number' ? String(cell) : (cell.decimal ?? '');
-  // 1.125 could be read back as a thousand and more; 1.1250 cannot.
-  const padding = decimal.at(-4) === '.' && isAmbiguous(decimal) ? '0' : '';
-  return decimal.replace('.', mark) + padding;
+  return spellDecimal(typeof cell === 'number' ? String(cell) : (cell.decimal ?? ''), mark);
 }
 
 /** A CSV file. Where the decimal mark is a comma, spreadsheets expect semicolons between cells. */

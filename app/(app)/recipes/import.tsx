@@ -1,0 +1,1 @@
+export { RecipeImportScreen as default } from '@/components/recipeSheets/RecipeImportScreen';
