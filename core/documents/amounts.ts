@@ -24,7 +24,7 @@ const LARGEST = 1e9;
 const FIGURE =
   /^(\()?([-−–+])? ?([.,]?\d(?:[\d.,'’]|\s(?=\d{3}(?!\d)))*)(?: ?(-|cr\b)(?!\s?\d))?\)? ?(.*)$/i;
 const SUFFIX =
-  /^(?:[%*]|(?:\/|per |pro |je |par |por |le |la |el |p\/)? ?(?:10{2,3} ?)?\p{L}[\p{L}.()]{0,14}(?: \p{L}\.?)?)?$/iu;
+  /^(?:[%*]|(?:\/|per |pro |je |par |por |le |la |el |p\/)? ?(?:10{2,3} ?)?\p{L}[\p{L}.()²]{0,14}(?: \p{L}\.?)?)?$/iu;
 
 export function splitFigure(cell: string): Figure | null {
   if (cell.length > LONGEST_CELL || !/\d/.test(cell)) return null;

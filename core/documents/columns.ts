@@ -3,7 +3,7 @@ import { isBareNumber, isMoney, splitFigure } from './amounts';
 import { findPricedMeasure, readBasis } from './basis';
 import type { DocumentKind, Section } from './documentText';
 import { headingOf, type Heading } from './headings';
-import { choosePrices, isCasePrice, isItemPrice } from './priceColumns';
+import { choosePrices, isCasePrice, isItemPrice, isUnitPrice } from './priceColumns';
 import type { ColumnChoice, ColumnRole, Reading } from './reading';
 
 export interface Column {
@@ -32,6 +32,23 @@ const isUnit = (cell: string): boolean => /^(?:measure|each)$/.test(readBasis(ce
 function numbersRows({ header, cells }: Column): boolean {
   const counted = cells.filter(isBareNumber).map(Number);
   return /^n[or°º]?\.?$/i.test(header) && counted.every((n, at) => n === (counted[0] ?? 1) + at);
+}
+
+/** Some headings name one thing and hold another, as the columns beside them show. */
+function correctHeadings(columns: Column[], kind: DocumentKind): void {
+  const all = (wanted: Heading): Column[] => columns.filter(({ heading }) => heading === wanted);
+  const [[quantity], [total], prices] = [all('quantity'), all('total'), all('price')];
+  const last = prices.at(-1);
+  if (total && !quantity) {
+    if (!last && kind === 'pricelist') total.heading = 'price';
+    else if (/^amount$/i.test(total.header) && !mostly(total, isMoney)) total.heading = 'quantity';
+    else if (/^net/i.test(total.header) && kind === 'pricelist') total.heading = 'price';
+  } else if (quantity && !total && last && kind === 'invoice') {
+    const isForPart = [isUnitPrice, isItemPrice, findPricedMeasure];
+    const isPlain = ({ header }: Column): boolean => !isForPart.some((test) => test(header));
+    if (isPlain(last) && !isCasePrice(last.header) && !prices.every(isPlain))
+      last.heading = 'total';
+  }
 }
 
 function castByHeading(columns: Column[]): Cast {
@@ -129,6 +146,7 @@ function guessMissing(cast: Cast, columns: Column[]): void {
 }
 
 function guessRoles(columns: Column[], kind: DocumentKind): { cast: Cast; sure: boolean } {
+  correctHeadings(columns, kind);
   const cast = castByHeading(columns);
   const prices = choosePrices(
     columns.filter(({ heading, cells }) => heading === 'price' && cells.some(isFigure)),

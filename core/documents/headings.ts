@@ -131,6 +131,8 @@ export function isFullHeader(cells: readonly string[]): boolean {
   if (scoreHeader(cells) === 0) return false;
   const headings = cells.map(headingOf);
   const has = (...wanted: Heading[]): boolean => wanted.some((one) => headings.includes(one));
+  // "Art" is also German for "kind", as over a table of surcharges and their amounts.
+  if (!has('price') && cells.some((cell) => squash(cell) === 'art')) return false;
   return has('description', 'article', 'code') && has('price', 'total');
 }
 

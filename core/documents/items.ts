@@ -120,6 +120,13 @@ function mayWrap(item: Item): boolean {
   return FIGURES.every((role) => !item.cells[role]) && !item.text.includes(':');
 }
 
+/** Whether a row holds the code of the product above it, and at most the tail of its name. */
+function addsCode(above: Item, item: Item): boolean {
+  return (
+    !above.cells.code && isCoded(item) && mayWrap(item) && !/^\p{Lu}/u.test(item.cells.description)
+  );
+}
+
 /** Sorts a table's rows into its products and the text between and after them. */
 export function gatherItems(
   rows: readonly Row[],
@@ -153,7 +160,11 @@ export function gatherItems(
     ) {
       items.push(join(opened, item));
       [wrapped, afterSum] = [0, false];
-    } else if (isPart && last && completes(last, item)) {
+    } else if (
+      isPart &&
+      last &&
+      (completes(last, item) || (wrapped === 0 && addsCode(last, item)))
+    ) {
       items[items.length - 1] = join(last, item);
     } else if (kind === 'product') {
       items.push(item);

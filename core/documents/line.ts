@@ -82,7 +82,7 @@ function isConfirmed(
 ): boolean {
   if (!proof || !price || !total || isZero(total)) return false;
   // Both may have lost their decimal mark.
-  if (price.places === 0 && conventions.mark) return false;
+  if (price.places === 0) return false;
   const clarity = Math.min(item.confidence?.[role] ?? 1, item.confidence?.total ?? 1);
   return !total.equals(price.value) || conventions.addsUp || clarity >= CLEAR;
 }

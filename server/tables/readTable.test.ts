@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
@@ -59,8 +60,8 @@ describe('a workbook', () => {
     const bytes = await workbook([['name', 'price']]);
     const withSheet = (xml) => zipSync({ ...unzipSync(bytes), 'xl/worksheets/sheet1.xml': xml });
     const farCell = strToU8('<row r="999999"><c r="HZ999999"><v>1</v></c></row>');
-    const swollen = Buffer.from(bytes);
-    swollen.writeUInt32LE(2 ** 30, swollen.indexOf('PK\x01\x02') + 24);
+    const swollen = Buffer.from(zipSync({ 'sheet.xml': randomBytes(200_000) }));
+    swollen.writeUInt32LE(2 ** 27, swollen.indexOf('PK\x01\x02') + 24);
 
     await expect(read(Buffer.from('d0cf11e0a1b11ae1', 'hex'))).rejects.toThrow('old Excel file');
     await expect(read(bytes.subarray(0, 900))).rejects.toThrow('damaged');
