@@ -197,7 +197,7 @@ export const importCalls = {
   },
   listImportLines: {
     ...one,
-    summary: 'List lines in the order of the document, or the pending ones by confidence',
+    summary: "List a document's lines in order, or one stage's with the most telling first",
     method: 'GET',
     path: '/imports/:id/lines',
     query: pageQuery.extend(lineFilter.shape),

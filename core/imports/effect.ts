@@ -20,6 +20,8 @@ export interface Dates {
 export interface Effect {
   outcome: Outcome;
   old_price: PackPrice | null;
+  /** The price in use becomes another. */
+  moves: boolean;
 }
 
 function outcomeOf(line: ReviewLine, facts: Facts, { datedOn, today }: Dates): Outcome {
@@ -34,10 +36,13 @@ function outcomeOf(line: ReviewLine, facts: Facts, { datedOn, today }: Dates): O
 }
 
 export function effectOfLine(line: ReviewLine, facts: Facts, dates: Dates): Effect {
-  const old = ingredientOf(line, facts)?.current_price;
+  const ingredient = ingredientOf(line, facts);
+  const old = ingredient?.current_price ?? null;
+  const outcome = outcomeOf(line, facts, dates);
   return {
-    outcome: outcomeOf(line, facts, dates),
-    old_price: old ? { price: old.price, qty: old.qty, unit: old.unit } : null,
+    outcome,
+    old_price: old && { price: old.price, qty: old.qty, unit: old.unit },
+    moves: outcome === 'current' && compare(old, netPrice(line), ingredient).change_pct !== '0',
   };
 }
 

@@ -101,13 +101,13 @@ export function createProductFinder(
   };
 }
 
-/** The confirmed pack stands for one that is printed as it was then, or is not printed at all. */
+/** The confirmed pack stands, unless the print tells another or is no longer what it was then. */
 function packOf(
   printed: PrintedPack,
   product?: KnownProduct,
 ): Pick<ReviewLine, 'pack_qty' | 'pack_unit'> {
   const last = product?.last_printed_pack;
-  const stands = (!printed.qty && !printed.text) || (last && printedAlike(last, printed));
+  const stands = (!printed.qty && !(last && printed.text)) || (last && printedAlike(last, printed));
   return product && stands
     ? { pack_qty: product.pack_qty, pack_unit: product.pack_unit }
     : { pack_qty: printed.qty, pack_unit: printed.unit };

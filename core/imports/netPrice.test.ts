@@ -7,6 +7,8 @@ const printed = (unit_price, more) => ({ unit_price, pack_qty: '1', pack_unit: '
 
 test.each([
   [printed('27.85', { discount_pct: '12.5' }), '24.36875', '1'],
+  [printed('3.00', { discount_pct: '33.333333333333' }), '2', '1'],
+  [printed('128.45', { discount_pct: '0.389256520046' }), '127.95', '1'],
   [printed('10.90', { included_vat_pct: '9' }), '10', '1'],
   [printed('10.00', { included_vat_pct: '9' }), '10', '1.09'],
 ])('%j is %s for %s kg', (line, price, qty) => {

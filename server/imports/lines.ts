@@ -79,14 +79,12 @@ function isUnchanged(line: LineRecord, stored?: LineRecord): boolean {
   );
 }
 
-/** Pending lines are listed by confidence, so that a long list's few matches come first. */
+/** So that a long list starts with what matters: the surest matches, and the prices that moved. */
 function withPlace(line: LineRecord): LineRecord {
   const stage = stageOf(line);
-  return {
-    ...line,
-    stage,
-    rank: stage === 'pending' ? 100 - Math.round(line.confidence * 100) : 0,
-  };
+  const rank =
+    stage === 'pending' ? 100 - Math.round(line.confidence * 100) : Number(!line.effect?.moves);
+  return { ...line, stage, rank };
 }
 
 /** Writes the lines that differ from how they are `stored`, and counts the document's lines anew. */

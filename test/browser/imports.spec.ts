@@ -1,5 +1,6 @@
 import { dish, enterBook, ingredient } from '../support/book';
 import { invoice, priceList, stock } from '../support/imports';
+import { createKitchen } from '../support/kitchen';
 import { button, expect, expectAccessible, field, openAs, sheet, test, text } from './fixtures';
 
 const tab = (page, name) => page.getByRole('tab', { name });
@@ -79,7 +80,7 @@ test('acceptance 5: a vague line is not applied until it is decided', async ({ p
   await button(page, 'Match: Dairy misc').click();
   await button(page, /^Ingredient:/).click();
   await button(sheet(page), 'Butter').click();
-  await field(page, 'What does one l weigh?').fill('1000');
+  await field(page, 'What does one litre weigh?').fill('1000');
   await expectAccessible(page);
   await button(sheet(page), /^Save/).click();
   await expect(text(sheet(page), '€13.00 / kg')).toBeVisible();
@@ -102,9 +103,10 @@ test('a first invoice stocks an empty kitchen, and only once', async ({ page, ki
   await expect(button(page, /^Harbour Wholesale/)).toContainText('Invoice 5531');
   await button(page, 'Add 2 as new ingredients').click();
   await button(page, 'Apply 2 prices').click();
-  await button(page, /^Double cream.*100% match/).click();
-  await expect(page).toHaveURL(/ingredients/);
-  await expect(text(page, '€4.30 / l')).toBeVisible();
+  await expect(text(page, '2 prices applied')).toBeVisible();
+  await page.goto('/ingredients');
+  await expect(button(page, /^Plain flour/)).toContainText('€0.85 / kg');
+  await expect(button(page, /^Double cream/)).toContainText('€4.30 / L');
 
   await page.goto('/imports');
   await importCsv(page, bill, 'Invoice');
@@ -123,7 +125,7 @@ test('unclear columns are picked, and a long list is searched and decided in bul
   await openAs(page, kitchen.chef, '/imports');
   await importCsv(page, ['Description;Aa;Bb', ...rows].join('\n'));
   await button(page, /^Bb:/).click();
-  await button(sheet(page), 'Price').click();
+  await button(sheet(page), 'Price of the whole pack').click();
   await expectAccessible(page);
   await button(page, 'Read prices').click();
 
@@ -133,4 +135,29 @@ test('unclear columns are picked, and a long list is searched and decided in bul
   await expect(tab(page, 'Skipped 297')).toBeVisible();
   await button(page, 'Clear').click();
   await expect(button(page, /^Spice 200/)).toContainText('€4.50 / kg');
+});
+
+test('a photographed invoice goes from the library to an alert', async ({ page, server }) => {
+  test.slow();
+  const { chef } = await createKitchen(server);
+  const ledger = await buyButter(chef, 'De Vries', '622736', '10.00');
+  await openAs(page, chef, '/imports');
+  await button(page, 'Import').click();
+  await button(page, 'Photo').click();
+  await choose(page, /library/i, 'test/cases/invoices/nl.photo.jpg');
+  await expect(text(page, 'Page 1')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Read prices').click();
+
+  const heading = button(page, /^De Vries/);
+  await expect(heading).toContainText('Invoice 2026-10053 · 14 Dec 2026', { timeout: 150_000 });
+  await expect(button(page, /^Roomboter/)).toContainText(/€11.14 \/ kg.*The pack has changed/);
+  await button(page, /^Confirm: Roomboter/).click();
+  await heading.click();
+  await field(page, 'Date').fill('2024-12-14');
+  await button(page, 'Save').click();
+  await button(page, 'Apply 1 price').click();
+  await button(page, 'See price alerts').click();
+  await expect(button(page, /^Butter/)).toContainText(/\+11.4%.*Toast/);
+  expect((await ledger())[0]).toMatchObject({ source: 'invoice', effective_on: '2024-12-14' });
 });

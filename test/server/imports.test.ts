@@ -1,12 +1,20 @@
+import { readRows } from '@brunoise/core/documents/readRows';
+import { extractText } from '@brunoise/server/documents/extractText';
 import { databaseFileStore } from '@brunoise/server/media/fileStore';
+import { pino } from 'pino';
 import { describe, expect, test, vi } from 'vitest';
 import { dish, enterBook, ingredient, setPrice } from '../support/book';
 import { importFile, invoice, linesOf, priceList, stock, untilRead } from '../support/imports';
 import { createKitchen } from '../support/kitchen';
 import { useTestServer } from '../support/server';
 
+// The real readers, without the second that it takes to start their process from source each time.
+vi.mock('@brunoise/server/documents/readDocument', () => ({
+  readDocument: async (pages, options) => readRows(await extractText(pages, () => {}), options),
+}));
+
 const files = { ...databaseFileStore, get: vi.fn(databaseFileStore.get) };
-const server = useTestServer({ files });
+const server = useTestServer({ files, log: pino({ level: 'silent' }) });
 
 /** Butter is bought from Valley Dairy as 0071, at 12.00 a kg. */
 async function open(...others) {

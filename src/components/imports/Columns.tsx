@@ -12,6 +12,7 @@ import { Section } from '@/components/ui/Section';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useChooseColumns } from '@/hooks/useImports';
+import { ByHand } from './ByHand';
 import { OfflineNotice } from './OfflineNotice';
 
 const SAMPLES_SHOWN = 3;
@@ -73,7 +74,15 @@ export function ColumnsScreen({
   const { t } = useTranslation();
   const { fields, submit } = useColumnsForm(document);
   return (
-    <Screen {...header} footer={submit}>
+    <Screen
+      {...header}
+      footer={
+        <>
+          {submit}
+          <ByHand kind="quiet" />
+        </>
+      }
+    >
       <OfflineNotice />
       <Section title={t('imports.columns.question')} hint={t('imports.columns.hint')}>
         <Column>{fields}</Column>

@@ -1,6 +1,6 @@
 import type { ImportDocument } from '@brunoise/core/contract/imports';
 import { UNCLEAR_COLUMNS } from '@brunoise/core/imports/heading';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HeaderProps } from '@/components/shell/Header';
@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Failure } from '@/components/ui/Failure';
 import { Loaded } from '@/components/ui/Loaded';
 import { useImport, useRetryImport } from '@/hooks/useImports';
+import { ByHand } from './ByHand';
 import { ColumnsScreen } from './Columns';
 import { ImportMenu } from './ImportMenu';
 import { OfflineNotice } from './OfflineNotice';
@@ -22,11 +23,7 @@ function WaysOn({ document: { id } }: { document: ImportDocument }): ReactNode {
   return (
     <>
       <Failure error={retry.error} />
-      <Button
-        kind="outline"
-        label={t('imports.byHand')}
-        onPress={() => router.push('/ingredients')}
-      />
+      <ByHand kind="outline" />
       <Button
         label={t('common.retry')}
         busy={retry.isPending}

@@ -33,6 +33,10 @@ function AsPrinted({ line }: Pick<Props, 'line'>): ReactNode {
     price && (qty && unit ? format.pack({ price, qty, unit }) : format.money(price)),
     rate('discount', line.discount_pct),
     rate('withVat', line.included_vat_pct),
+    line.reasons.includes('total_disagrees') &&
+      line.qty &&
+      line.total &&
+      t('imports.line.charged', { qty: format.number(line.qty), total: format.money(line.total) }),
   ];
   return (
     <View>
@@ -58,9 +62,8 @@ function Match({ line }: Pick<Props, 'line'>): ReactNode {
     <Inline gap="xs">
       <Icon name="return-down-forward-outline" size={18} tone="muted" />
       <Text grow>{name}</Text>
-      {isNew ? (
-        <Badge icon="add" label={t('imports.line.made')} />
-      ) : (
+      {isNew && <Badge icon="add" label={t('imports.line.made')} />}
+      {!isNew && !line.applied && (
         <Badge
           tone={confidence >= SURE ? 'good' : decision === 'pending' ? 'pending' : 'muted'}
           label={t('imports.line.confidence', { percent })}
@@ -96,7 +99,7 @@ function Decide({ line, onEdit }: Props): ReactNode {
     );
   };
   return (
-    <Inline wrap gap="none" justify="flex-end" style={styles.buttons}>
+    <Inline wrap justify="flex-end" style={styles.buttons}>
       {button('skip', decide('skip'), true)}
       {ready && button(ready === 'new' ? 'match' : 'change', onEdit, true)}
       {ready

@@ -23,8 +23,8 @@ export function ReviewActions({ document, onApplied }: Props): ReactNode {
   const decide = useDecideLines();
   const { id, kind, status, dated_on, tally } = document;
   const params = { id };
-  // All that is on an invoice was bought. Most of a price list is of no use to this kitchen.
-  const offersNew = kind === 'invoice' && tally.unmatched > 0;
+  // A first invoice is mostly new, and all of it was bought. Most of a price list never will be.
+  const offersNew = kind === 'invoice' && tally.unmatched > tally.accepted + tally.applied;
 
   const onSuccess = (after: ImportDocument): void => {
     if (after.tally.pending > tally.pending) toast.done(t('imports.heldBack'));
