@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { dayOf } from '@brunoise/server/days/locationDay';
 
-export const todayAt = ({ location }) => dayOf(location, new Date());
+/** Swedish writes a date as the API does. */
+export const todayAt = ({ location }) =>
+  new Date().toLocaleDateString('sv', { timeZone: location.timezone });
 
 /** Adds an item to a kitchen's mise en place, as its chef. */
 export function plan(kitchen, label, more = {}) {
