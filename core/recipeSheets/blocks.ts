@@ -1,3 +1,5 @@
+import { groupBy } from '../collections';
+import { nameKey } from '../paste/names';
 import { OWN_COLUMNS, type Layout, type SheetRow, type TableRow } from './columns';
 import { quote, type Findings } from './findings';
 import { withoutGuard } from './formulas';
@@ -12,14 +14,18 @@ export interface Block {
 
 /** Equal for names that a sheet cannot tell apart. Accents count: pâte is not pâté. */
 export function sheetKey(name: string): string {
-  return name.normalize('NFC').toLowerCase().replace(/\s+/g, ' ');
+  return name.normalize('NFC').toLowerCase().replace(/\s+/g, ' ').replace(/[‘’]/g, "'");
 }
+
+const LEFT_BLANK = /^(?:[-–—]|n\/a)$/i;
 
 function toSheetRow({ number, cells }: TableRow, { positions }: Layout): SheetRow {
   const row: SheetRow = { row: number };
   for (const [column, at] of positions) {
     const cell = cells[at];
-    if (cell) row[column] = withoutGuard(cell);
+    if (!cell || (LEFT_BLANK.test(cell) && OWN_COLUMNS.includes(column))) continue;
+    const isName = column === 'recipe' || column === 'ingredient';
+    row[column] = withoutGuard(isName ? cell.replace(/[\t\r\n]+/g, ' ') : cell);
   }
   return row;
 }
@@ -36,6 +42,23 @@ function checkLaterRow(row: SheetRow, above: SheetRow, block: Block, findings: F
     row,
     `The ${stray} of ${quote(name)} belongs on its first row, row ${first.row}. If this is another recipe, give it its own name.`,
   );
+}
+
+/** A name that is spelled two ways would split its recipe, and each half would look complete. */
+function checkSpellings(blocks: readonly Block[], findings: Findings): void {
+  for (const [block, ...others] of groupBy(blocks, ({ name }) => nameKey(name)).values()) {
+    for (const { name, first } of others) {
+      if (!block || hasOwnCells(first)) continue;
+      findings.problem(
+        first,
+        `${quote(name)} looks like ${quote(block.name)} on row ${block.first.row}. Spell them alike, or give this one its own type.`,
+      );
+    }
+  }
+}
+
+function hasOwnCells(row: SheetRow): boolean {
+  return OWN_COLUMNS.some((column) => row[column]);
 }
 
 /** Gathers rows by recipe. A row that names none belongs to the recipe above it. */
@@ -67,10 +90,12 @@ export function readBlocks(
     if (row.ingredient || row.quantity) block.lines.push(row);
   }
 
-  return [...blocks.values()].filter(({ name, first, lines }) => {
-    const isRecipe = lines.length > 0 || OWN_COLUMNS.some((column) => first[column]);
+  const recipes = [...blocks.values()].filter(({ name, first, lines }) => {
+    const isRecipe = lines.length > 0 || hasOwnCells(first);
     if (!isRecipe)
       findings.warn(first, `${quote(name)} has no lines, so it is taken as a heading.`);
     return isRecipe;
   });
+  checkSpellings(recipes, findings);
+  return recipes;
 }

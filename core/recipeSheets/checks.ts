@@ -2,7 +2,6 @@ import { byId } from '../collections';
 import { recipeInput, type Recipe, type RecipeInput } from '../contract/recipes';
 import { describeNestingFault, findNestingFault } from '../costing/nesting';
 import { LIMITS } from '../limits';
-import { conversion } from '../units/convert';
 import type { Draft } from './drafts';
 import { quote, type Findings } from './findings';
 import type { SheetLine } from './lines';
@@ -88,29 +87,5 @@ export function checkSheetNesting(
     if (place) findings.problem(place, message + hint);
     if (!line || kind === 'too_deep') return;
     reported.add(line);
-  }
-}
-
-/** Warns where a new yield leaves a recipe outside the sheet with a line that no longer converts. */
-export function checkOtherUsers(
-  sheet: readonly Draft[],
-  others: readonly Recipe[],
-  findings: Findings,
-): void {
-  const inSheet = byId(sheet);
-  for (const { name, lines } of others) {
-    for (const { sub_recipe_id, unit } of lines) {
-      const used = inSheet.get(sub_recipe_id ?? '');
-      if (
-        !used?.before ||
-        conversion(unit, 'batch', used) ||
-        !conversion(unit, 'batch', used.before)
-      )
-        continue;
-      findings.warn(
-        used.block.first,
-        `${quote(name)} uses ${quote(used.name)} in ${unit}, which does not convert to this yield. It will be incomplete.`,
-      );
-    }
   }
 }

@@ -88,9 +88,18 @@ function readTitle(title: string): { column: Column; implied?: Cells } | null {
   return named === 'price' && /^(?!TTC)[A-Z]{3}$/.test(aside) ? { column: named } : null;
 }
 
+function columnsOf(titles: readonly string[]): Set<Column> {
+  return new Set(titles.flatMap((title) => readTitle(title)?.column ?? []));
+}
+
+export function hasRequiredColumns(titles: readonly string[]): boolean {
+  const columns = columnsOf(titles);
+  return REQUIRED.every((column) => columns.has(column));
+}
+
 /** How many of a sheet's columns a row names. One alone may be a title, and counts as none. */
 export function headerScore(cells: string[]): number {
-  const { size } = new Set(cells.flatMap((title) => readTitle(title)?.column ?? []));
+  const { size } = columnsOf(cells);
   return size > 1 ? size : 0;
 }
 

@@ -1,7 +1,7 @@
 import type { RecipeLine } from '../contract/recipes';
 import type { SheetAnswers } from '../contract/recipeSheets';
 import { asksAboutTrim } from '../costing/line';
-import { conversion } from '../units/convert';
+import { ownUnit } from '../paste/units';
 import type { CellReader } from './cells';
 import type { Cells, SheetRow } from './columns';
 import type { Draft } from './drafts';
@@ -26,18 +26,6 @@ export function createLineReader({
   implied,
 }: Context): (draft: Draft) => SheetLine[] {
   const { findings } = read;
-  const checkedUnits = new Set<string>();
-
-  function checkConverts(row: SheetRow, unit: string, target: Target): void {
-    const key = target.id + unit;
-    if (checkedUnits.has(key)) return;
-    checkedUnits.add(key);
-    if (conversion(unit, isIngredient(target) ? target.base_unit : 'batch', target)) return;
-    findings.warn(
-      row,
-      `It is not known yet how much one ${unit} of ${quote(target.name)} is. The recipe will ask, and is incomplete until then.`,
-    );
-  }
 
   /** Where the row does not say: as the saved line had it, or else as the answer for pieces. */
   function isAsBought(
@@ -68,6 +56,13 @@ export function createLineReader({
         : findings.problem(row, `${quote(target.name)} needs a unit, such as g, ml or piece.`);
     }
     const unit = readUnit(word, target);
+    // An unquoted 1,5 between commas leaves its 5 in this column.
+    if (/^\d+$/.test(unit) && !ownUnit(unit, target)) {
+      return findings.problem(
+        row,
+        `The unit is the number ${unit}. Check that this row's cells are in their columns.`,
+      );
+    }
     if (!row.unit || row.unit === word || readUnit(row.unit, target) === unit) return unit;
     return findings.problem(
       row,
@@ -85,7 +80,6 @@ export function createLineReader({
     const target = targets.find(row, row.ingredient, readUnit(word, {}), draft);
     const unit = target && unitOf(row, word, target);
     if (!target || !unit) return null;
-    checkConverts(row, unit, target);
 
     const at = unclaimed.findIndex(
       (line) => (line.ingredient_id ?? line.sub_recipe_id) === target.id,

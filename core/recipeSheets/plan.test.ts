@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { FIRST_SETTINGS } from '../contract/settings';
-import { planImport, readSheet } from './plan';
+import { planImport } from './plan';
+import { readSheet } from './sheet';
 
 const HEADER = 'recipe|type|yield|portions|price|ingredient|quantity|unit';
 
@@ -42,6 +43,9 @@ test.each([
   [['A|dish||||Salt|5 kg|g'], '2: The quantity is in "kg", but the unit is "g"'],
   [['A|dish||||Salt|5|g', '|||||Leek|-5|g'], '3: Check the quantity. Enter more than 0'],
   [['A|soup||||Salt|5|g'], '2: Write dish or sub'],
+  [['B|dish||||A|1|dl', 'A|sub|0 l|||Salt|5|g'], '3: Check the yield. Enter more than 0'],
+  [['A|dish||||Salt|1|5|kg'], '2: The unit is the number 5'],
+  [['Crème|dish||||Salt|5|g', 'Creme|||||Leek|5|g'], '3: "Creme" looks like "Crème" on row 2'],
   [['A|sub|2000|||Salt|5|g'], '2: The yield 2000 needs its unit'],
   [['A|dish|4 portions|6||Salt|5|g'], '2: The yield is 4 portions, but the portions are 6'],
   [['A|dish||2.5||Salt|5|g'], '2: Check the portions'],
@@ -97,6 +101,14 @@ describe('names', () => {
     const oysters = ingredient('Oyster');
     const { saves } = await plan(['Oysters|dish||||Oysters|500|g'], { ingredients: [oysters] });
     expect(saves[0].lines[0].ingredient_id).toBe(oysters.id);
+  });
+
+  test('rows are one recipe whatever their apostrophe, and a dash is a blank', async () => {
+    const { saves } = await plan([
+      "Goat's cheese|dish|-|1|n/a|Salt|5|g",
+      'GOAT’S CHEESE|||||Leek|5|g',
+    ]);
+    expect(saves.map(({ lines }) => lines.length)).toEqual([2]);
   });
 
   test('pâte and pâté are two recipes', async () => {

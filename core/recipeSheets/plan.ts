@@ -1,60 +1,17 @@
-import { invalid } from '../contract/errors';
 import { ingredientInput, type IngredientInput } from '../contract/ingredients';
 import type { Recipe, RecipeInput } from '../contract/recipes';
-import type { RecipeImport, SheetAnswers } from '../contract/recipeSheets';
+import type { ImportedRecipe, RecipeImport, SheetAnswers } from '../contract/recipeSheets';
 import type { CostingSettings } from '../contract/settings';
 import { Book } from '../costing/book';
-import { fold } from '../text';
-import { readBlocks, type Block } from './blocks';
 import { CellReader, markOf } from './cells';
-import { checkOtherUsers, checkRecipe, checkSheetNesting } from './checks';
-import { readHeader, type Layout, type TableRow } from './columns';
-import { createDrafter, foldedLineNames } from './drafts';
-import { Findings, firstByRow } from './findings';
+import { checkRecipe, checkSheetNesting } from './checks';
+import { warnOfLostUnits, warnOfUnknownUnits } from './conversions';
+import { createDrafter } from './drafts';
+import { firstByRow } from './findings';
 import { createLineReader } from './lines';
 import { costingOf, describeNewIngredients, takesDefaultVat } from './preview';
+import type { Sheet } from './sheet';
 import { Targets, type IngredientTarget } from './targets';
-
-export interface Sheet {
-  isWorkbook: boolean;
-  layout: Layout;
-  blocks: Block[];
-  findings: Findings;
-}
-
-/** Sorts a table's rows by recipe. */
-export function readSheet({
-  format,
-  header,
-  rows,
-}: {
-  format: 'csv' | 'xlsx';
-  header: TableRow | null;
-  rows: readonly TableRow[];
-}): Sheet {
-  if (!header) {
-    throw invalid(
-      'No row of this file names the columns. It needs recipe, ingredient, quantity and unit, as in the template.',
-    );
-  }
-  const findings = new Findings();
-  const layout = readHeader(header, findings);
-  const blocks = findings.problems.length > 0 ? [] : readBlocks({ header, rows }, layout, findings);
-  if (blocks.length + findings.problems.length === 0) {
-    findings.problem(
-      { row: header.number },
-      'There are no recipes under the names of the columns.',
-    );
-  }
-  return { isWorkbook: format === 'xlsx', layout, blocks, findings };
-}
-
-/** Those of the saved recipes that a sheet may update or use. */
-export function namedIn<T extends { name: string }>({ blocks }: Sheet, recipes: readonly T[]): T[] {
-  const names = foldedLineNames(blocks);
-  for (const { name } of blocks) names.add(fold(name));
-  return recipes.filter(({ name }) => names.has(fold(name)));
-}
 
 export interface Kitchen {
   /** All that are not archived. */
@@ -100,7 +57,6 @@ export async function planImport(
     return { ...recipe, save: input && { ...input, id: draft.id, revision } };
   });
   checkSheetNesting(recipes, kitchen.recipes, findings);
-  checkOtherUsers(drafts, untouched, findings);
 
   const made = [...targets.made.values()];
   const saves = recipes.flatMap(({ save }) => save ?? []);
@@ -111,21 +67,30 @@ export async function planImport(
           ingredients: [...kitchen.ingredients, ...made],
           recipes: [...untouched, ...saves],
         });
+  const listed = await mapAll(
+    recipes,
+    ({ name, type, block, before, lines, save }): ImportedRecipe => ({
+      id: before?.id ?? null,
+      row: block.first.row,
+      name,
+      type,
+      action: before ? 'update' : 'create',
+      line_count: block.lines.length || lines.length,
+      costing: book && save && costingOf(save, before, book, kitchen.settings),
+    }),
+  );
+  if (book) {
+    warnOfUnknownUnits(recipes, book, findings);
+    warnOfLostUnits(recipes, untouched, findings);
+  }
+
   const lookAlikes = [...known.ingredients, ...known.recipes.filter(({ type }) => type === 'sub')];
   return {
     ingredients: made.map((item) => ({ ...ingredientInput.parse(item), id: item.id })),
     saves,
     preview: {
       applied: false,
-      recipes: await mapAll(recipes, ({ name, type, block, before, lines, save }) => ({
-        id: before?.id ?? null,
-        row: block.first.row,
-        name,
-        type,
-        action: before ? 'update' : 'create',
-        line_count: block.lines.length || lines.length,
-        costing: book && save && costingOf(save, before, book, kitchen.settings),
-      })),
+      recipes: listed,
       new_ingredients: describeNewIngredients(made, lookAlikes),
       problems: firstByRow(findings.problems),
       problem_count: findings.problems.length,

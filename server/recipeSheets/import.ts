@@ -2,14 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { distinct } from '@brunoise/core/collections';
 import { invalid, Refusal } from '@brunoise/core/contract/errors';
 import type { RecipeImport, RecipeImportInput } from '@brunoise/core/contract/recipeSheets';
-import { headerScore } from '@brunoise/core/recipeSheets/columns';
-import {
-  namedIn,
-  planImport,
-  readSheet,
-  type Kitchen,
-  type Sheet,
-} from '@brunoise/core/recipeSheets/plan';
+import { hasRequiredColumns, headerScore } from '@brunoise/core/recipeSheets/columns';
+import { planImport, type Kitchen } from '@brunoise/core/recipeSheets/plan';
+import { namedIn, readSheet, type Sheet } from '@brunoise/core/recipeSheets/sheet';
 import { createIngredients } from '../ingredients/save';
 import { readFile } from '../media/service';
 import { getSettings } from '../organizations/settings';
@@ -17,7 +12,8 @@ import { recipesAbove, recipesBelow } from '../recipes/graph';
 import { findRecipes } from '../recipes/read';
 import { saveRecipes } from '../recipes/save';
 import { mapInSlices } from '../slices';
-import { readTable } from '../tables/readTable';
+import { checkTables, readTables } from '../tables/readTable';
+import { compareTables } from '../tables/table';
 import type { Work } from '../work';
 import { liveIngredients, liveRecipeNames } from './book';
 
@@ -30,7 +26,19 @@ async function openSheet(work: Work, key: string): Promise<Sheet> {
   if (contentType.startsWith('image/') || contentType === 'application/pdf') {
     throw invalid('This is a photo or a PDF. Recipes are imported from a CSV or an .xlsx file.');
   }
-  return readSheet(await readTable(bytes, headerScore, MOST_ROWS));
+  const tables = await readTables(bytes, headerScore, MOST_ROWS);
+  const filled = tables.filter(
+    ({ header, rows }) => rows.length > 0 && hasRequiredColumns(header?.cells ?? []),
+  );
+  if (filled.length > 1) {
+    throw invalid(
+      `This workbook has recipes on ${filled.length} sheets. Copy them onto one sheet, one below the other.`,
+    );
+  }
+  const table =
+    filled[0] ?? tables.reduce((a, b) => (compareTables(a, b, headerScore) > 0 ? b : a));
+  checkTables([table], MOST_ROWS);
+  return readSheet(table);
 }
 
 async function kitchenFor(work: Work, sheet: Sheet): Promise<Kitchen> {

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { enterBook, ingredient } from '../support/book';
+import { dish, enterBook, ingredient } from '../support/book';
 import { button, expect, expectAccessible, openAs, test, text } from './fixtures';
 
 async function choose(page, label, contents) {
@@ -68,4 +68,27 @@ test('an export comes back as updates, and the preview says so', async ({
   await button(page, 'See recipes').click();
   await expect(page).toHaveURL('/recipes');
   expect((await chef.listRecipes({})).items).toHaveLength(length);
+});
+
+test('a recipe card is printed with its costs, and its text stays text', async ({
+  page,
+  kitchen: { chef },
+}) => {
+  const name = '<b>Toast</b> & jam';
+  const saved = await enterBook(chef, {
+    ingredients: [ingredient('Butter', '12')],
+    recipes: [
+      dish(name, [{ ingredient: 'Butter', qty: '50', unit: 'g' }], { selling_price: '10' }),
+    ],
+  });
+  await page.addInitScript('window.print = () => { top.printed = document.body.innerText; }');
+  await openAs(page, chef, `/recipes/${saved[name].id}`);
+  await button(page, 'More actions').click();
+  await button(page, 'Print or share').click();
+  await page.getByRole('radio', { name: 'With costs' }).click();
+  await expectAccessible(page);
+  await button(page, 'Print or save as PDF').click();
+  await expect
+    .poll(() => page.evaluate('window.printed ?? ""'))
+    .toMatch(/<b>Toast<\/b> & jam.*94\.0%.*Butter\s+50 g\s+€0\.60/s);
 });

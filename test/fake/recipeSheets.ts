@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { invalid } from '@brunoise/core/contract/errors';
-import { planImport, readSheet } from '@brunoise/core/recipeSheets/plan';
+import { planImport } from '@brunoise/core/recipeSheets/plan';
+import { readSheet } from '@brunoise/core/recipeSheets/sheet';
 import { menuTermsOf } from '@brunoise/core/costing/menuTerms';
 import { costedBook } from './costing';
 import { now } from './tables';

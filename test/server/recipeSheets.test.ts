@@ -175,6 +175,14 @@ test('a file that is no recipe sheet is refused with the cause', async () => {
   const chef = await chefWith({});
   const oldExcel = Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex'), Buffer.alloc(600)]);
   await expect(importFile(chef, oldExcel)).rejects.toThrow('old Excel file (.xls)');
+  const data = [
+    ['recipe', 'ingredient', 'quantity'],
+    ['Toast', 'Bread', '80 g'],
+  ];
+  const twoSheets = await writeXlsx(
+    ['Starters', 'Mains'].map((sheet) => ({ sheet, data })),
+  ).toBuffer();
+  await expect(importFile(chef, twoSheets)).rejects.toThrow('recipes on 2 sheets');
   await expect(importFile(chef, '%PDF-1.7\n%%EOF\n')).rejects.toThrow('PDF');
   await expect(importFile(chef, 'code,description\n1,Butter')).rejects.toThrow('names the columns');
 });

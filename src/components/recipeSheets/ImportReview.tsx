@@ -1,8 +1,10 @@
+import { Refusal } from '@brunoise/core/contract/errors';
 import type { RecipeImport, SheetAnswers } from '@brunoise/core/contract/recipeSheets';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Failure } from '@/components/ui/Failure';
 import { Loaded } from '@/components/ui/Loaded';
 import { useOnline } from '@/hooks/useOnline';
@@ -26,6 +28,9 @@ export function ImportReview({ sheet, onPicked, onImported }: Props): ReactNode 
   const apply = useImportRecipes(onImported);
   const preview = useImportPreview(body, !apply.isPending);
   const count = preview.data?.problem_count === 0 ? preview.data.recipes.length : 0;
+  const { error } = preview;
+  // Trying the same file again would not help.
+  const unreadable = error instanceof Refusal && [413, 422].includes(error.status) && error.message;
 
   const footer = (
     <>
@@ -54,13 +59,21 @@ export function ImportReview({ sheet, onPicked, onImported }: Props): ReactNode 
       parent="/recipes"
       footer={footer}
     >
-      <Loaded query={preview}>
-        {(data) => (
-          <PreviewList preview={data}>
-            <PreviewSummary preview={data} answers={answers} onAnswer={setAnswers} />
-          </PreviewList>
-        )}
-      </Loaded>
+      {unreadable ? (
+        <EmptyState
+          icon="document-outline"
+          title={t('recipeSheets.unreadable')}
+          message={unreadable}
+        />
+      ) : (
+        <Loaded query={preview}>
+          {(data) => (
+            <PreviewList preview={data}>
+              <PreviewSummary preview={data} answers={answers} onAnswer={setAnswers} />
+            </PreviewList>
+          )}
+        </Loaded>
+      )}
     </Screen>
   );
 }

@@ -3,8 +3,7 @@ import type { Recipe, RecipeLine, RecipeStep } from '@brunoise/core/contract/rec
 import type { Book } from '@brunoise/core/costing/book';
 import { costPerBase, earningsOf } from '@brunoise/core/costing/earnings';
 import { isZero } from '@brunoise/core/numbers/exact';
-import { isRecipeUnit } from '@brunoise/core/units/standard';
-import { costWords, marginWords } from '@/components/recipes/wording';
+import { costWords, marginWords, outputWords, timerWords } from '@/components/recipes/wording';
 import type { Formats } from '@/hooks/useFormat';
 import { i18n } from '@/locales/i18n';
 import { html, type Markup } from '@/printing/html';
@@ -77,26 +76,13 @@ function lineRow(line: RecipeLine, { book, format, withCosts }: Card): Markup {
 }
 
 function stepItem({ text, timer_s }: RecipeStep): Markup {
-  const total = timer_s ?? 0;
-  const parts = [
-    ['hours', Math.floor(total / 3600)],
-    ['minutes', Math.floor(total / 60) % 60],
-    ['seconds', total % 60],
-  ] as const;
-  const timer = parts.flatMap(([unit, count]) =>
-    count > 0 ? i18n.t(`recipeSheets.card.${unit}`, { count }) : [],
-  );
-  return html`<li>${text} <strong>${timer.join(' ')}</strong></li>`;
+  return html`<li>${text} <strong>${timer_s && timerWords(timer_s)}</strong></li>`;
 }
 
 /** A page to print. Without costs it holds no money at all, so that it can hang where cooks work. */
 export function recipeCard(card: Card): string {
   const { recipe, format, withCosts, footer } = card;
   const { t } = i18n;
-  const output = [
-    !isRecipeUnit(recipe.yield_unit) && format.quantity(recipe.yield_qty, recipe.yield_unit),
-    format.quantity(String(recipe.portions), 'portion'),
-  ];
   const lines = html`<table>
     <thead>
       <tr>
@@ -115,7 +101,7 @@ export function recipeCard(card: Card): string {
     </ol>`;
   return printablePage({
     title: recipe.name,
-    subtitle: t('recipeSheets.card.makes', { output: output.filter(Boolean).join(' · ') }),
+    subtitle: t('recipeSheets.card.makes', { output: outputWords(recipe, format) }),
     footer,
     body: html`${[withCosts && costFacts(card), recipe.lines.length > 0 && lines, recipe.steps.length > 0 && method]}`,
   });

@@ -19,6 +19,7 @@ export const recipeSheets = {
   anotherFile: 'Choose another file',
 
   reviewTitle: 'Review import',
+  unreadable: 'This file cannot be imported',
   problems_one: '1 problem to fix',
   problems_other: '{{count}} problems to fix',
   problemsHint: 'Nothing is saved. Correct these rows in your spreadsheet, then choose it again.',
@@ -110,8 +111,5 @@ export const recipeSheets = {
     belowTarget: 'Margin, below target of {{target}}',
     foodCost: 'Food cost',
     steps: 'Method',
-    minutes: '{{count}} min',
-    seconds: '{{count}} s',
-    hours: '{{count}} h',
   },
 } as const;
