@@ -15,6 +15,8 @@ export interface Conventions {
   packMark: DecimalMark | null;
   /** The lines' totals add up to a sum that is printed under them. */
   addsUp: boolean;
+  /** No line is known to disagree with its total. */
+  eachAddsUp: boolean;
   includesVat: boolean;
   vatRate: Exact | null;
   /** "All prices per kg". */
@@ -67,6 +69,7 @@ export function findConventions(
     mark,
     packMark: detectDecimalMark(new Set(inPacks)) ?? mark,
     addsUp: sums.length > 0,
+    eachAddsUp: true,
     includesVat: around.some(saysPricesIncludeVat) || sumIncludesVat(sums, text.notes),
     vatRate: findVatRate(around),
     measure:

@@ -141,6 +141,11 @@ const COMMON = `code itemcode description itemdescription product quantity qty p
   eenheid bezeichnung menge einheit preis einzelpreis gesamt betrag rabatt designation quantite prix
   montant remise codigo descripcion cantidad precio importe`.split(/\s+/);
 
+/** Puts back the space that a photo lost between two headings: `QTYPACK`. */
+export function partHeadings(text: string): string {
+  return text.replace(/^(qty|aantal|menge)(?=pack|desc|item|unit|prijs|omschr|einheit)/i, '$1 ');
+}
+
 /** A photographed heading, respelt where it is a slip away from a common one. */
 export function mendHeading(text: string): string {
   if (text.length > LONGEST_HEADING || headingOf(text)) return text;

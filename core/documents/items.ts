@@ -71,18 +71,23 @@ function kindOnPage(item: Item, hasTotals: boolean, afterSum: boolean): RowKind 
     (hasTotals && evidence < 3 && mentionsSum(item.text) && !isCoded(item))
   )
     return 'sum';
-  if (!isCoded(item) && isDiscountLabel(item.text)) return afterSum ? 'text' : 'discount';
+  if (!isCoded(item) && isDiscountLabel(item.text)) {
+    return !afterSum && (has(item, 'total') || item.text.includes('%')) ? 'discount' : 'text';
+  }
   if (!isCoded(item) && !/\p{L}{2}/u.test(code + description)) return 'text';
   if (!hasTotals) {
     return isPriced(item) || (isCoded(item) && description && price) ? 'product' : 'text';
   }
-  // Words where the price and the total belong head some other table.
-  if ([price, total].every((cell) => /^\D{4,}$/.test(cell)) && !isCoded(item) && figures === 0)
-    return 'sum';
+  // Words where the figures belong head some other table.
+  const worded = FIGURES.filter((role) => /^\D{4,}$/.test(item.cells[role]));
+  if (worded.length > 1 && evidence === 0) return 'sum';
   if (has(item, 'total') && namedExclusion(description)) return 'product';
   if (afterSum)
     return evidence >= 3 && isPriced(item) && !mentionsSum(code + description) ? 'product' : 'text';
-  const isMisread = item.confidence !== null && isCoded(item) && /\d/.test(price + total);
+  const isMisread =
+    item.confidence !== null &&
+    isCoded(item) &&
+    (/\d/.test(price + total) || item.cells.pack !== '');
   return isMisread ||
     (description && has(item, 'total')) ||
     (evidence >= 2 && (description || isPriced(item)))

@@ -9,7 +9,7 @@ import type { Size } from './pack';
 import { fitsItemPrice, pricedSize } from './pricedSize';
 import { DOUBTS, type Doubt, type Exclusion, type ReadLine } from './reading';
 import { namedExclusion } from './rowKinds';
-import { statedPack, type StatedPack } from './statedPack';
+import { LEGIBLE, statedPack, type StatedPack } from './statedPack';
 import { findVatRate, headingExcludesVat, headingIncludesVat, isGross, vatRateOf } from './vat';
 
 interface Setting {
@@ -81,10 +81,14 @@ function isConfirmed(
   { price, total, proof, role }: Charge,
 ): boolean {
   if (!proof || !price || !total || isZero(total)) return false;
+  // A misread code would hand the price to another product.
+  if ((item.confidence?.code ?? 1) < LEGIBLE) return false;
   // Both may have lost their decimal mark.
   if (price.places === 0) return false;
   const clarity = Math.min(item.confidence?.[role] ?? 1, item.confidence?.total ?? 1);
-  return !total.equals(price.value) || conventions.addsUp || clarity >= CLEAR;
+  return (
+    !total.equals(price.value) || conventions.addsUp || (conventions.eachAddsUp && clarity >= CLEAR)
+  );
 }
 
 export function readLine(item: Item, headers: Cells, conventions: Conventions): ReadLine {
@@ -122,6 +126,7 @@ export function readLine(item: Item, headers: Cells, conventions: Conventions): 
     included_vat_pct: vat === 'unknown' ? null : toDecimalOrNull(vat),
     total: toDecimalOrNull(charge.total),
     exclusion,
-    doubts: exclusion ? [] : DOUBTS.filter((doubt) => doubts[doubt]),
+    // A price that a photo does not show may well be on the paper.
+    doubts: exclusion && exclusion !== 'no_price' ? [] : DOUBTS.filter((doubt) => doubts[doubt]),
   };
 }

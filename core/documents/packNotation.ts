@@ -20,9 +20,11 @@ const pattern = (source: string): RegExp => new RegExp(source, 'g');
 /** Applied in order, before slashes are looked at. */
 const RESPELLINGS: [RegExp, string][] = [
   [/[×*]/g, 'x'],
-  [/([a-z])\.(?=\d)/g, '$1 '],
+  [/([a-wyz])\.(?=\d)/g, '$1 '],
+  [/([a-z]{2}[a-wyz]|\b(?:de|of|ca))(?=\d)/g, '$1 '],
   [pattern(`${START}${N} ?(?:%|°)`), ';'],
   [pattern(`${START}${N}(?: ?[x/-] ?${N}){0,2} ?(?:"|${anyOf('mm cm m mtr inch mu')}${END})`), ';'],
+  [/[a-wyz]\d+ ?x ?\d/g, UNCLEAR],
   // A can's trade number is no measure of what it holds.
   [/(?:\d ?[/x] ?|^)(?:#|no ?) ?\d+|# ?(?:10|5|300|303)\b/g, UNCLEAR],
   [/(\d) ?#/g, '$1 lb'],

@@ -1,13 +1,13 @@
 import { groupBy } from '../collections';
 import { invalid } from '../contract/errors';
 import { takeColumns } from './columns';
-import { findConventions } from './conventions';
+import { findConventions, type Conventions } from './conventions';
 import { findCurrencies } from './currency';
 import { findDates } from './dates';
 import { rowText, type DocumentKind, type DocumentText, type Section } from './documentText';
 import { byRole, gatherItems } from './items';
 import { readLine } from './line';
-import type { ColumnChoice, Reading } from './reading';
+import type { ColumnChoice, Reading, ReadLine } from './reading';
 import { findNumber, isCreditTitle } from './title';
 import { squash } from './words';
 
@@ -112,9 +112,12 @@ export function readRows(document: DocumentText, { kind, columns = [] }: ReadOpt
     throw invalid('These prices are in more than one currency. Keep only the rows in yours.');
 
   const conventions = findConventions(document.format, items, { preamble, notes }, currencies);
-  const lines = tables.flatMap((table) =>
-    table.items.map((item) => readLine(item, table.headers, conventions)),
-  );
+  const readUnder = (rules: Conventions): ReadLine[] =>
+    tables.flatMap((table) => table.items.map((item) => readLine(item, table.headers, rules)));
+  const trusting = readUnder(conventions);
+  // One misread line shows that a photo's others may be misread too.
+  const isShaky = isPhoto && trusting.some(({ doubts }) => doubts.includes('total_disagrees'));
+  const lines = isShaky ? readUnder({ ...conventions, eachAddsUp: false }) : trusting;
   const isCredit = [...ends(document.preamble.flat()).map(tidy), ...preamble, ...constants].some(
     isCreditTitle,
   );

@@ -3,7 +3,7 @@ import type { Exclusion } from './reading';
 import { anyOf } from './words';
 
 const SUM = anyOf(`subtota+l soustotal tussentotaal zwischensumme totale?s? totaal summe gesamt
-  (?:carried|brought)(?:forward|fwd|over) ubertrag overtebrengen areporter report sumaysigue suma
+  (?:carried|brought)(?:forward|fwd|over) ubertrag overtebrengen transporteren areporter report sumaysigue suma
   balance baseimponible tebetalen apayer (?:rechnungs|end|netto|brutto|zahl)betrag warenwert
   amountdue vat btw mwst ust umsatzsteuer mehrwertsteuer tva iva tax`);
 const BESIDE_SUM =

@@ -9,8 +9,8 @@ import type { PackPlace } from './packNotation';
 /** A line's pack as its cells state it, before asking how much of it the price buys. */
 export type StatedPack = (Pack & { place: PackPlace }) | 'unclear' | null;
 
-/** Below this, a photographed pack may have lost a digit or a comma, which no total would show. */
-const LEGIBLE = 0.88;
+/** Below this, a photographed cell may have lost a digit or a comma that no total would show. */
+export const LEGIBLE = 0.88;
 
 function read(text: string, place: PackPlace, { packMark }: Conventions): StatedPack {
   const pack = readPack(text, place, packMark);

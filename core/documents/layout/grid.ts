@@ -1,5 +1,5 @@
 import type { Row } from '../documentText';
-import { hasMoney, isTableLine, type Title } from './header';
+import { isTableLine, type Title } from './header';
 import {
   centre,
   median,
@@ -10,6 +10,7 @@ import {
   type Span,
   type Word,
 } from './page';
+import { findJoins } from './wrapping';
 
 const STEPS = 120;
 
@@ -54,32 +55,6 @@ function findBorder(left: Span, right: Span, rows: Line[]): number {
   return median(widest.map(({ x }) => x));
 }
 
-/** Which neighbour a line without figures belongs to: by its spacing, or else by its wording. */
-function joinOf(lines: Line[], at: number, borders: number[]): Row['joins'] {
-  const [above, line, below] = [lines[at - 1], lines[at], lines[at + 1]];
-  const first = line?.words[0];
-  if (!line || !first) return undefined;
-  const up = above ? (line.middle - above.middle) / line.height : Infinity;
-  const down = below ? (below.middle - line.middle) / line.height : Infinity;
-  if (down < 1.5 && down < up * 0.85 && (above || down < 0.9)) return 'below';
-  if (!above || up > 2) return undefined;
-  if (up < down * 0.88 && (up < 1.6 || down < 3)) return 'above';
-
-  // Evenly spaced: it runs on if it starts under a text that had no room for its first word.
-  const over = above.phrases.find((phrase) => overlap(phrase, first) > 0);
-  const isAligned = over?.words.some(
-    ({ left, text }) => Math.abs(left - first.left) < line.height * 2 && /\p{L}{2}/u.test(text),
-  );
-  if (!over || !isAligned) return undefined;
-  const room = (borders.find((border) => border > centre(over)) ?? Infinity) - over.right;
-  const shouts = (text: string): boolean => text === text.toUpperCase();
-  const isCut =
-    room < first.right - first.left + line.height * 2 && shouts(first.text) === shouts(over.text);
-  return isCut || /^[^\p{Lu}*]/u.test(first.text) || (!hasMoney(above) && up < 1.3)
-    ? 'above'
-    : undefined;
-}
-
 /** Deals the words of each line into the columns under these titles. */
 export function toRows(titles: Title[], lines: Line[]): Row[] {
   const filled = lines.filter(isTableLine);
@@ -88,6 +63,7 @@ export function toRows(titles: Title[], lines: Line[]): Row[] {
     .slice(1)
     .map((title, at) => findBorder(titles[at] ?? title, title, full.length > 0 ? full : filled));
   const columnOf = (word: Word): number => borders.filter((border) => border < centre(word)).length;
+  const joins = findJoins(lines, borders);
 
   return lines.map((line, at) => {
     const cells = titles.map((): Word[] => []);
@@ -95,7 +71,7 @@ export function toRows(titles: Title[], lines: Line[]): Row[] {
     const isRecognised = line.words[0]?.confidence !== undefined;
     return {
       cells: cells.map((words) => toPhrase(words).text),
-      joins: joinOf(lines, at, borders),
+      joins: joins[at],
       confidence: isRecognised
         ? cells.map((words) => Math.min(1, ...words.map(({ confidence = 1 }) => confidence)))
         : undefined,

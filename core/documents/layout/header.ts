@@ -1,4 +1,5 @@
 import { isMoney } from '../amounts';
+import { withoutCurrency } from '../currency';
 import { headingOf, isFullHeader, mendHeading, scoreHeader } from '../headings';
 import {
   overlap,
@@ -44,11 +45,16 @@ function splitPhrase(phrase: Phrase, rows: Line[]): Phrase[] {
     const [left, right] = [toPhrase(run), toPhrase(phrase.words.slice(phrase.words.indexOf(word)))];
     const isHeading = (words: Word[]): boolean => headingOf(spell(toPhrase(words))) !== null;
     if (!isHeading(run) || !(isHeading(right.words) || isHeading([word]))) return false;
+    // "Item code", "Unit price" and "Preis netto" are one heading each.
+    const qualifies =
+      /^(?:article|unit)$/.test(headingOf(left.text) ?? '') || /^net/i.test(word.text);
+    if (qualifies && isHeading([...run, word]) && word.runsOn) return false;
     const gap = { left: before.right - word.height / 2, right: word.left + word.height / 2 };
     const parted = rows.filter(({ words }) =>
       words.some((first, at) => {
         const next = words[at + 1];
-        if (!next || /^[€£$%]$/.test(first.text) || /^[€£$%]$/.test(next.text)) return false;
+        if (!next || [first, next].some(({ text }) => /^[ %]$/.test(withoutCurrency(text))))
+          return false;
         const between = { left: first.right, right: next.left };
         return overlap(first, left) > 0 && overlap(next, right) > 0 && overlap(between, gap) > 0;
       }),

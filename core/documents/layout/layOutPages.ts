@@ -2,7 +2,7 @@ import { invalid } from '../../contract/errors';
 import type { DocumentText, Section } from '../documentText';
 import { toRows, withUntitled } from './grid';
 import { findBareTable, findHeaders, isTableLine, type Header, type Title } from './header';
-import { mendSection } from './mend';
+import { mendBox, mendSection } from './mend';
 import { overlap, toLines, type Line, type TextBox } from './page';
 
 function toSection(titles: Title[], lines: Line[]): Section {
@@ -41,7 +41,9 @@ function carryOver(titles: Title[], lines: Line[], page: number): Title[] {
 
 /** Finds the tables on a document's pages, and gives their rows of cells. */
 export function layOutPages(boxes: readonly TextBox[][]): DocumentText {
-  const pages = boxes.map(toLines).map((lines) => ({ lines, headers: findHeaders(lines) }));
+  const pages = boxes
+    .map((page) => toLines(page.map(mendBox)))
+    .map((lines) => ({ lines, headers: findHeaders(lines) }));
   const isHeaded = pages.some(({ headers }) => headers.length > 0);
   const preamble: Line[] = [];
   const sections: Section[] = [];

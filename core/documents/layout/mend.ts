@@ -1,10 +1,15 @@
 import type { Section } from '../documentText';
-import { headingOf, type Heading } from '../headings';
+import { headingOf, partHeadings, type Heading } from '../headings';
+import type { TextBox } from './page';
 
 const LOOKALIKES: Record<string, string> = { O: '0', o: '0', I: '1', l: '1' };
 
 function asDigits(text: string): string {
   return text.replace(/[OoIl]/g, (letter) => LOOKALIKES[letter] ?? letter);
+}
+
+export function mendBox(box: TextBox): TextBox {
+  return box.confidence === undefined ? box : { ...box, text: partHeadings(box.text) };
 }
 
 function mendMoney(cell: string): string {
@@ -26,6 +31,7 @@ function mendPack(cell: string): string {
   return cell
     .replace(/(?<=\d ?)[1I](?=(?:trs?|bs?)\b)/gi, 'l')
     .replace(/(?<=\d ?[mc])[1I]\b/g, 'l')
+    .replace(/(?<=\d)(?=tr\b)/g, 'l')
     .replace(/(?<=\d ?)0z\b/gi, 'oz')
     .replace(/\bper ?[1I]b\b/i, 'per lb')
     .replace(/(?<=\d)[Oo]+(?=\d| ?(?:k?g|ml|x)\b)|(?<=^|\d[x/])[Il](?=[\d/]|kg)/g, asDigits);

@@ -31,8 +31,10 @@ export interface Line {
   phrases: Phrase[];
 }
 
-/** In type sizes. A typewriter's space is 0.6, and any other is less. */
-const WIDEST_SPACE = 0.95;
+/** A typewriter's space is 0.6 of its type's size. In a picture, the letters' margins add to it. */
+function widestSpace({ height, confidence }: TextBox): number {
+  return height * (confidence === undefined ? 0.68 : 0.95);
+}
 
 export function centre({ left, right }: Span): number {
   return (left + right) / 2;
@@ -97,7 +99,7 @@ function toLine(boxes: TextBox[]): Line {
     middle: median(boxes.map(({ middle }) => middle)),
     height: median(boxes.map(({ height }) => height)),
     words,
-    phrases: splitWhere(words, (a, b) => b.left - a.right > WIDEST_SPACE * a.height).map(toPhrase),
+    phrases: splitWhere(words, (a, b) => b.left - a.right > widestSpace(a)).map(toPhrase),
   };
 }
 
