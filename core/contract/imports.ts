@@ -78,7 +78,7 @@ export const importDocument = z.object({
   files: z.array(z.object({ key: id, name: z.string(), content_type: z.string() })),
   supplier_id: id.nullable(),
   supplier_name: z.string().nullable(),
-  /** The first line of the letterhead, as a name for a supplier that is not known yet. */
+  /** The name at the top of an invoice, for a supplier that is not known yet. */
   sender: z.string().nullable(),
   number: z.string().nullable(),
   /** Null until one of `printed_dates` is chosen. */

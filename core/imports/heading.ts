@@ -94,7 +94,8 @@ export function supplierByCodes(
 
 const LIKE_A_NAME = /^\p{L}[^\d:@]{2,79}$/u;
 
-/** The top of a letterhead, where it could be a name. */
-export function senderIn(letterhead: readonly string[]): string | null {
+/** The name at the top of an invoice. Above a price list stands anything at all. */
+export function senderIn(letterhead: readonly string[], kind: ImportKind): string | null {
+  if (kind !== 'invoice') return null;
   return letterhead.slice(0, 2).find((line) => LIKE_A_NAME.test(line)) ?? null;
 }

@@ -60,7 +60,7 @@ async function storeReading(
   const document = await changeDocument(work, unread, {
     status: 'ready',
     supplier_id: unread.supplier_id,
-    sender: senderIn(reading.letterhead),
+    sender: senderIn(reading.letterhead, unread.kind),
     number: unread.number ?? (reading.number || null),
     dated_on: unread.dated_on ?? settleDate(reading.dates, unread.kind, today),
     printed_dates: reading.dates,

@@ -97,7 +97,7 @@ export function fakeImports(tables) {
       status: fault ? 'failed' : 'ready',
       error: fault?.message ?? null,
       error_code: fault?.code ?? null,
-      sender: senderIn(reading.letterhead),
+      sender: senderIn(reading.letterhead, kind),
       number: reading.number,
       printed_dates: reading.dates,
       dated_on: settleDate(reading.dates, kind, today()),

@@ -4,8 +4,12 @@ import { createFakeBackend } from '../fake/backend';
 import { enterBook, ingredient } from '../support/book';
 import { renderApp } from './renderApp';
 
-const press = async (name) => fireEvent.press(await screen.findByText(name));
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function press(name) {
+  const button = await screen.findByText(name);
+  await act(async () => fireEvent.press(button));
+}
 
 async function pickFile(backend) {
   const services = await renderApp(backend, '/imports');
