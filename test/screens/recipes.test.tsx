@@ -1,11 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Unreachable } from '@/services/backend';
 import { createFakeBackend } from '../fake/backend';
 import { changeRecipe, dish, enterBook, ingredient, sub } from '../support/book';
 import { renderApp } from './renderApp';
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (words) => fireEvent.press(await screen.findByText(words));
+const press = async (words) => {
+  const control = await screen.findByText(words);
+  await act(async () => fireEvent.press(control));
+};
 
 test('a whole fish is asked about, and not charged as two', async () => {
   const backend = createFakeBackend();

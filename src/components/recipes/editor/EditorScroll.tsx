@@ -1,10 +1,21 @@
-import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { ScrollerContext } from '@/components/ui/Reorderable';
 import { space } from '@/theme/tokens';
 
-const RevealContext = createContext<((view: View) => void) | null>(null);
+/** The keyboard or a notice may take room just after something was brought into view. */
+const SETTLING_MS = 1000;
+
+const RevealContext = createContext<((view: RefObject<View | null>) => void) | null>(null);
 
 interface InViewProps {
   /** Scrolls each time this changes to something truthy. */
@@ -17,7 +28,7 @@ export function InView({ when, children }: InViewProps): ReactNode {
   const reveal = useContext(RevealContext);
   const view = useRef<View>(null);
   useEffect(() => {
-    if (when && view.current) reveal?.(view.current);
+    if (when) reveal?.(view);
   }, [reveal, when]);
   return (
     <View ref={view} collapsable={false}>
@@ -30,10 +41,12 @@ export function EditorScroll({ children }: { children: ReactNode }): ReactNode {
   const scrollRef = useAnimatedRef<ScrollView>();
   const content = useRef<View>(null);
   const seen = useRef({ top: 0, height: 0 });
+  const last = useRef<{ view: RefObject<View | null>; at: number }>(null);
   const reveal = useCallback(
-    (view: View) => {
+    (view: RefObject<View | null>) => {
+      last.current = { view, at: Date.now() };
       if (!content.current) return;
-      view.measureLayout(content.current, (_left, top, _width, height) => {
+      view.current?.measureLayout(content.current, (_left, top, _width, height) => {
         const bottomInView = top + height + space.sm - seen.current.height;
         const y = Math.min(top - space.sm, Math.max(seen.current.top, bottomInView));
         if (y !== seen.current.top) scrollRef.current?.scrollTo({ y });
@@ -41,13 +54,17 @@ export function EditorScroll({ children }: { children: ReactNode }): ReactNode {
     },
     [scrollRef],
   );
+  const resize = (height: number): void => {
+    seen.current.height = height;
+    if (last.current && Date.now() - last.current.at < SETTLING_MS) reveal(last.current.view);
+  };
   return (
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => void (seen.current.top = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent }) => void (seen.current.height = nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => resize(nativeEvent.layout.height)}
       style={styles.scroll}
     >
       <View ref={content} collapsable={false} style={styles.content}>
