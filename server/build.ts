@@ -1,5 +1,4 @@
 import { build } from 'esbuild';
-import manifest from './package.json' with { type: 'json' };
 
 // Our own code is bundled. Libraries stay in node_modules, with their native parts and data files.
 await build({
@@ -14,6 +13,7 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@brunoise/')),
+  packages: 'external',
+  alias: { '@brunoise/core': '../core' },
   logLevel: 'info',
 });
