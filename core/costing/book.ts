@@ -1,5 +1,5 @@
 import { append, byId } from '../collections';
-import { exact, ONE, ZERO, type Exact } from '../numbers/exact';
+import { exact, ONE, sum, ZERO, type Exact } from '../numbers/exact';
 import type { RecipeMeasures } from '../units/convert';
 import { batchAmount, boughtAmount, itemOf, type Line, type MeasuredIngredient } from './line';
 
@@ -98,7 +98,7 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
   costLines(lines: readonly Line[]): Cost & { lines: LineCost[] } {
     const costs = lines.map((line) => this.costLine(line));
     return {
-      total: costs.reduce((total, { cost }) => total.add(cost), ZERO),
+      total: sum(costs.map(({ cost }) => cost)),
       complete: costs.length > 0 && costs.every(({ gap }) => !gap),
       lines: costs,
     };
@@ -127,12 +127,12 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
    * of 1, the answer is how much of that ingredient each batch takes.
    */
   *shift(priceMoves: ReadonlyMap<string, Exact>): Generator<[recipeId: string, move: Exact]> {
-    const moves = new Map(priceMoves);
+    const parts = new Map<string, Exact[]>();
     for (const id of this.above(priceMoves.keys())) {
-      const move = moves.get(id) ?? ZERO;
+      const move = priceMoves.get(id) ?? sum(parts.get(id) ?? []);
       for (const use of this.usesOf(id)) {
         use.amount ??= this.amountOf(use.line) ?? ZERO;
-        addTo(moves, use.recipeId, move.mul(use.amount));
+        append(parts, use.recipeId, move.mul(use.amount));
       }
       if (!priceMoves.has(id)) yield [id, move];
     }

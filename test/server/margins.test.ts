@@ -232,6 +232,7 @@ describe('the demo kitchen', () => {
       'Beef fillet',
       'Butter',
       'Gruyère',
+      'Veal bones',
     ]);
 
     const params = { id: idOf('Onion soup') };

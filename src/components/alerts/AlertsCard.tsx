@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { TodayCard } from '@/components/today/TodayCard';
 import { Loaded } from '@/components/ui/Loaded';
 import { useLatestUnseenAlerts } from '@/hooks/useAlerts';
+import { useMenuSummary } from '@/hooks/useMargins';
 import { AlertRow } from './AlertRow';
 
 /** On Today: the price alerts that the member has not seen. */
 export function AlertsCard(): ReactNode {
   const { t } = useTranslation();
+  const alerts = useLatestUnseenAlerts();
+  const isNewKitchen = useMenuSummary().data?.has_recipes === false;
+  if (isNewKitchen && !alerts.data?.unseen_count) return null;
   return (
-    <Loaded compact query={useLatestUnseenAlerts()}>
+    <Loaded compact query={alerts}>
       {({ items, unseen_count: count }) => (
         <TodayCard
           icon="trending-up-outline"

@@ -2,6 +2,7 @@ import type { AffectedDish } from '@brunoise/core/contract/alerts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Disclosure } from '@/components/margins/Disclosure';
 import { FixList } from '@/components/margins/FixList';
 import { FromTo } from '@/components/margins/FromTo';
@@ -11,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { colors, radius, space } from '@/theme/tokens';
 
 interface Props {
   dish: AffectedDish;
@@ -42,7 +44,11 @@ export function HurtDish({ dish, open, onToggle, onExplain }: Props): ReactNode 
   );
   return (
     <Disclosure {...{ summary, open, onToggle }}>
-      {failing && <FixList recipeId={recipe_id} />}
+      {failing && (
+        <View style={styles.fixes}>
+          <FixList key={recipe_id} recipeId={recipe_id} />
+        </View>
+      )}
       <Inline>
         <Button grow kind="quiet" label={t('margins.story.why')} onPress={onExplain} />
         <Button
@@ -55,3 +61,7 @@ export function HurtDish({ dish, open, onToggle, onExplain }: Props): ReactNode 
     </Disclosure>
   );
 }
+
+const styles = StyleSheet.create({
+  fixes: { padding: space.sm + space.xs, borderRadius: radius.field, backgroundColor: colors.wash },
+});

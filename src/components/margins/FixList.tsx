@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { marginWords } from '@/components/recipes/wording';
 import { Button } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
@@ -15,11 +16,11 @@ import { useFixes, useUndoMenuPrice } from '@/hooks/useMargins';
 import { useAdoptPrice, useVoidPrice } from '@/hooks/usePrices';
 import { useAmendRecipe } from '@/hooks/useRecipes';
 import { FromTo } from './FromTo';
-import { StandingBadge } from './StandingBadge';
 
-const SUPPLIERS_AT_FIRST = 2;
+const SUPPLIERS_AT_FIRST = 1;
 
 interface FixProps {
+  icon: IconName;
   title: string;
   detail: string;
   from: string;
@@ -30,23 +31,23 @@ interface FixProps {
   children: ReactNode;
 }
 
-function Fix({ title, detail, from, to, margin, standing, children }: FixProps): ReactNode {
+function Fix({ icon, title, detail, from, to, margin, standing, children }: FixProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="sm">
       <Inline align="flex-start">
+        <Icon name={icon} />
         <Column gap="none" grow>
           <Text>{title}</Text>
           <FromTo from={from} to={to} />
           <Text kind="small" tone="muted">
             {detail}
           </Text>
-        </Column>
-        <Column gap="xs" align="flex-end">
-          <Text kind="strong" aria-label={t('margins.fixes.gives', { margin })} role="img">
-            {margin}
+          <Text kind="tag" tone={standing === 'on_target' ? 'good' : 'pending'}>
+            {t(standing === 'below_target' ? 'margins.fixes.fallsShort' : 'margins.fixes.gives', {
+              margin,
+            })}
           </Text>
-          <StandingBadge standing={standing} />
         </Column>
       </Inline>
       {children}
@@ -79,6 +80,7 @@ function MenuPriceFix({ recipeId: id, revision, fix, stale }: MenuPriceProps): R
   };
   return (
     <Fix
+      icon="pricetag-outline"
       title={t('margins.fixes.raise')}
       detail={t(fix.price_includes_vat ? 'margins.fixes.inclVat' : 'margins.fixes.exVat')}
       from={format.money(fix.from)}
@@ -118,6 +120,7 @@ function CheaperSupplier({ fix, complete, stale }: SupplierProps): ReactNode {
   };
   return (
     <Fix
+      icon="storefront-outline"
       title={t('margins.fixes.cheaper', names)}
       detail={t('margins.fixes.quoted', { day: format.day(fix.effective_on) })}
       from={format.unitPrice(fix.current_price_per_base, base_unit)}

@@ -4,16 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/theme/tokens';
 
 interface Props {
   from: string;
   to: string;
-  tone?: Tone;
 }
 
 /** A figure before and after. */
-export function FromTo({ from, to, tone }: Props): ReactNode {
+export function FromTo({ from, to }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Inline
@@ -28,9 +26,7 @@ export function FromTo({ from, to, tone }: Props): ReactNode {
         {from}
       </Text>
       <Icon name="arrow-forward" size={14} tone="muted" />
-      <Text kind="strong" tone={tone}>
-        {to}
-      </Text>
+      <Text kind="strong">{to}</Text>
     </Inline>
   );
 }
