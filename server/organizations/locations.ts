@@ -4,6 +4,7 @@ import type { Location } from '@brunoise/core/contract/identity';
 import type { LocationInput } from '@brunoise/core/contract/locations';
 import type { Page, PageQuery } from '@brunoise/core/contract/paging';
 import { listPage } from '../db/paging';
+import { followLocation } from '../haccp/tasks';
 import { enqueue } from '../jobs/job';
 import { lockAccounts } from '../members/find';
 import { turnPrices } from '../prices/turning';
@@ -51,6 +52,7 @@ export async function updateLocation(
   if (!before) throw notFound('location');
   const changes = { ...input, timezone: checkedZone(input.timezone ?? before.timezone) };
   await work.db.update(Locations, { id }, changes);
+  await followLocation(work, { id });
   // The date may now be another, and the next midnight has moved.
   if (changes.timezone !== before.timezone) await enqueue(work, turnPrices, null);
   return { ...before, ...changes };

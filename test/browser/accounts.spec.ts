@@ -168,6 +168,6 @@ test('a manager changes the settings and adds a late kitchen', async ({
   await button(page, /^The day ends at/).click();
   await button(page, '03:00').click();
   await button(sheet(page), 'Save').click();
-  await expect(button(page, /^Night bar/)).toContainText('America/New York · day ends at 03:00');
+  await expect(button(page, /^Night bar/)).toContainText('America/New York Day ends at 03:00');
   await expect(field(page, 'Alert threshold')).toHaveValue('3');
 });

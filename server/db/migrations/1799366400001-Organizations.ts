@@ -59,7 +59,7 @@ export class Organizations1799366400001 implements MigrationInterface {
         UNIQUE (id, org_id),
         UNIQUE (email, org_id)
       );
-      CREATE INDEX ON members (org_id);
+      CREATE INDEX ON members (org_id, display_name, id);
       ALTER TABLE members ENABLE ROW LEVEL SECURITY;
       CREATE POLICY colleagues ON members FOR SELECT USING (
         org_id = app_org() AND (

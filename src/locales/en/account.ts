@@ -3,7 +3,7 @@ export const account = {
   roles: { manager: 'Manager', chef: 'Chef', cook: 'Cook' },
 
   signIn: {
-    headline: 'Every gram accounted for',
+    headline: 'Every gram counts',
     tagline: 'Recipes, prep lists and food-safety checks for the whole brigade.',
     button: 'Sign in with passkey',
     haveCode: 'I have a code',
@@ -16,9 +16,10 @@ export const account = {
   },
   join: {
     title: 'Join your kitchen',
-    lead: 'A passkey lets your face, fingerprint or screen lock sign you in. There is nothing to remember.',
+    lead: 'A passkey lets your face, fingerprint or screen lock sign you in.',
     sentTitle: 'Check your e-mail',
-    sentLead: 'If this address has an account, a code is on its way. It works for 15 minutes.',
+    sentLead:
+      'If this address has an account, a code is on its way. It works for 15 minutes, and you can get three an hour.',
     code: 'Code',
     codeExample: 'XXXXX-XXXXX-XXXXX',
     button: 'Create passkey',
@@ -28,7 +29,7 @@ export const account = {
   recover: {
     title: 'New or lost phone',
     lead: 'We e-mail you a code that sets up a passkey on this device.',
-    hint: 'The address that you were invited at. It gets three codes an hour at most.',
+    hint: 'Use the address that your invite came to.',
     button: 'Send code',
   },
   troubles: {
@@ -132,9 +133,9 @@ export const account = {
     saved: 'Settings saved',
     alerts: 'Price alerts',
     threshold: 'Alert threshold',
-    thresholdHint: 'An ingredient that rises by this much raises an alert. From 1 to 50.',
+    thresholdHint: 'A price rise of this much or more raises an alert.',
     newDishes: 'New dishes',
-    newDishesHint: 'Dishes that you have already keep their own figures.',
+    newDishesHint: 'Existing dishes keep their own figures.',
     target: 'Target margin',
     vat: 'VAT rate',
     basis: 'Menu prices are typed',
@@ -151,6 +152,6 @@ export const account = {
     dayEnd: 'The day ends at',
     dayEndHint: 'A late kitchen counts what happens before this hour as the day before.',
     midnight: 'midnight',
-    detail: '{{zone}} · day ends at {{hour}}',
+    detail: '{{zone}}\nDay ends at {{hour}}',
   },
 } as const;
