@@ -24,7 +24,8 @@ export function sizeQuestion(
     return { unit: unknown === 'ml' ? 'l' : unknown, answerUnits: convertibleUnits('g', {}) };
   }
   const known = conversion(from, unknown, item) ? to : from;
-  const first = STANDARD_UNITS.get(known)?.base;
+  const measure = known === 'batch' && 'portions' in item ? item.yield_unit : known;
+  const first = STANDARD_UNITS.get(measure)?.base;
   const answerUnits = convertibleUnits(known, item).filter((unit) => unit !== 'batch');
   return {
     unit: unknown === 'batch' ? 'portion' : unknown,

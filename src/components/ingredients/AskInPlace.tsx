@@ -79,16 +79,17 @@ export function AskPrice({
   );
 }
 
+interface ConversionProps {
+  item: Ingredient | RecipeRow;
+  unit: string;
+  /** Why it is asked, where that is not for a recipe's line. */
+  message?: string;
+}
+
 const answer = z.object({ size: quantityInput });
 
 /** Asks for the fact that would let `unit` be used with an ingredient or a recipe, and saves it. */
-export function AskConversion({
-  item,
-  unit,
-}: {
-  item: Ingredient | RecipeRow;
-  unit: string;
-}): ReactNode {
+export function AskConversion({ item, unit, message }: ConversionProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const updateIngredient = useUpdateIngredient();
@@ -109,7 +110,9 @@ export function AskConversion({
   return (
     <Notice
       tone="pending"
-      message={t('ingredients.ask.sizeHint', { name: item.name, unit: format.unit(unit) })}
+      message={
+        message ?? t('ingredients.ask.sizeHint', { name: item.name, unit: format.unit(unit) })
+      }
     >
       <FormProvider {...form}>
         <SizeFields question={question} onSubmit={save} />

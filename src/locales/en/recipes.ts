@@ -65,7 +65,7 @@ export const recipes = {
 
   scale: {
     title: 'Scale batch',
-    hint: 'It now makes {{output}}. Lines, yield and portions change together.',
+    hint: 'It now makes {{output}}. Lines, yield and portions change together. A recipe that takes this one by the batch gets the new size.',
     multiple: 'Multiply by',
     size: 'New batch size',
     whole: 'Enter a whole number of portions',

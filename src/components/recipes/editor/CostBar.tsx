@@ -16,6 +16,7 @@ import { Column, Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useOnline } from '@/hooks/useOnline';
 import { radius, space } from '@/theme/tokens';
 import { EarningsBadge } from '../MarginBadge';
 import { MarginMeter } from '../MarginMeter';
@@ -79,6 +80,7 @@ interface Props {
 export function CostBar({ busy, onSave, remedy }: Props): ReactNode {
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: useDraftForm().control });
+  const online = useOnline();
   const { root, lines, ...fields } = errors;
   const message =
     root?.message ??
@@ -87,6 +89,9 @@ export function CostBar({ busy, onSave, remedy }: Props): ReactNode {
       : lines && t('recipes.editor.checkLines'));
   return (
     <>
+      {!online && !root && (
+        <Notice tone="pending" icon="cloud-offline-outline" title={t('common.needsConnection')} />
+      )}
       {message && (
         <Notice tone="bad" message={message}>
           {remedy}

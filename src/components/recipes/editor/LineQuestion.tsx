@@ -21,7 +21,7 @@ export interface LineActions {
   onChange(changes: Partial<DraftLine>): void;
   /** Opens the search, to choose what the line names. */
   onSearch(): void;
-  onRemove(): void;
+  onRemove(options: { undoable: boolean }): void;
 }
 
 function AskItem({ line, onChange, onSearch }: LineActions): ReactNode {
@@ -75,7 +75,7 @@ function AskAmount({
   if (!doubt) return null;
   const keepAsStep = (): void => {
     addStep(doubt.raw);
-    onRemove();
+    onRemove({ undoable: false });
   };
   return (
     <Notice

@@ -60,7 +60,7 @@ interface Props {
   attention: number;
   onAsk(index: number): void;
   onMove(from: number, to: number): void;
-  onRemove(index: number): void;
+  onRemove(index: number, undoable: boolean): void;
 }
 
 export const LineRow = memo(function LineRow({
@@ -93,7 +93,7 @@ export const LineRow = memo(function LineRow({
       clearErrors(path);
     },
     onSearch: () => setOpen('search'),
-    onRemove: () => onRemove(index),
+    onRemove: ({ undoable }) => onRemove(index, undoable),
   };
 
   return (

@@ -71,7 +71,7 @@ export function LineSheet({
           tone="bad"
           title={t('recipes.line.remove')}
           chevron={false}
-          onPress={onRemove}
+          onPress={() => onRemove({ undoable: true })}
         />
       </RowGroup>
     </Sheet>

@@ -82,10 +82,11 @@ export function LinesSection({ ref }: { ref: Ref<LinesHandle> }): ReactNode {
     );
     setFrom(at);
   };
-  const removeWithUndo = useCallback(
-    (index: number) => {
+  const removeLine = useCallback(
+    (index: number, undoable: boolean) => {
       const line = getValues(`lines.${index}`);
       remove(index);
+      if (!undoable) return;
       toast.done(t('recipes.line.removed'), async () =>
         insert(index, line, { shouldFocus: false }),
       );
@@ -109,7 +110,7 @@ export function LinesSection({ ref }: { ref: Ref<LinesHandle> }): ReactNode {
               attention={index === asking ? attention : 0}
               onAsk={ask}
               onMove={move}
-              onRemove={removeWithUndo}
+              onRemove={removeLine}
             />
           ))}
         </RowGroup>

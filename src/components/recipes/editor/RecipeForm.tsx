@@ -10,7 +10,6 @@ import { goBack } from '@/components/shell/places';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/ConfirmSheet';
-import { NeedsConnection } from '@/components/ui/Failure';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/toast';
@@ -104,12 +103,7 @@ export function RecipeForm({
               onPress={() => setSheet('paste')}
             />
           }
-          footer={
-            <>
-              <NeedsConnection />
-              <CostBar busy={upload.isPending} remedy={remedy} onSave={() => save(false)} />
-            </>
-          }
+          footer={<CostBar busy={upload.isPending} remedy={remedy} onSave={() => save(false)} />}
         >
           <EditorScroll>
             <Column>

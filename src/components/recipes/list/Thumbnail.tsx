@@ -21,7 +21,7 @@ const DRAWINGS = {
 function monogram(name: string): string {
   const [first = '', ...others] = name.match(/\p{L}{3,}/gu) ?? [name];
   const [initial = '', second = ''] = first;
-  const [next] = others[0] ?? '';
+  const [next] = others.find((word) => word.length > 3) ?? '';
   return initial.toUpperCase() + (next?.toUpperCase() ?? second);
 }
 

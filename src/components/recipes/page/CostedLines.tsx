@@ -61,7 +61,7 @@ function CostedLine({ line, asking, book, total, depth }: LineProps): ReactNode 
           >
             <Column gap="none" grow>
               <LineWorking line={line} book={book} />
-              <Text kind="small" tone="muted">
+              <Text kind="small" tone="muted" numberOfLines={1}>
                 {t('recipes.page.open', { name: item.name })}
               </Text>
             </Column>

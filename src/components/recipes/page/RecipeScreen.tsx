@@ -38,7 +38,6 @@ function RecipeDetails({ recipe, tree }: { recipe: Recipe; tree: RecipeTree }): 
       {archived && <ArchivedNotice name={name} onRestore={() => restore.mutateAsync({ params })} />}
       {recipe.photo_key && <Photo photo={recipe.photo_key} label={name} />}
       <Figures recipe={recipe} cost={cost} />
-      {onMenu && <DishFixes recipe={recipe} />}
       {recipe.lines.length > 0 ? (
         <Section
           title={t('recipes.lines.title')}
@@ -55,6 +54,7 @@ function RecipeDetails({ recipe, tree }: { recipe: Recipe; tree: RecipeTree }): 
           message={t('recipes.page.noLinesHint')}
         />
       )}
+      {onMenu && <DishFixes recipe={recipe} />}
       <Method steps={recipe.steps} />
       {onMenu && <CostStory recipe={recipe} />}
       {!archived && (
