@@ -76,6 +76,7 @@ function IngredientList({
   };
   return (
     <List
+      topKey={`${filter} ${query}`}
       items={filter === 'unpriced' ? found.filter(({ current_price }) => !current_price) : found}
       renderRow={(ingredient) => <IngredientRow ingredient={ingredient} />}
       empty={query ? <NoMatch /> : empty[filter]}

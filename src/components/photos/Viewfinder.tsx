@@ -27,6 +27,10 @@ export function Viewfinder({ onTaken, onLibrary }: Props): ReactNode {
       const picture = await camera.current?.takePictureAsync();
       if (picture) await onTaken(picture);
     },
+    // A browser calls its camera ready before the first frame has come.
+    retry: (failures, error: Error & { code?: string }) =>
+      failures < 10 && error.code === 'ERR_CAMERA_NOT_READY',
+    retryDelay: 200,
   });
 
   if (state === 'broken' || permission?.granted === false) {

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { colors, radius, space } from '@/theme/tokens';
@@ -11,6 +11,8 @@ interface Props<T> {
   footer?: ReactElement;
   empty?: ReactElement;
   onEndReached?(): void;
+  /** The search or filter in force. The list returns to its top when this changes. */
+  topKey?: string;
 }
 
 /** A list of any length, drawn as one card of rows. It scrolls itself: use `<Screen fixed>`. */
@@ -21,9 +23,15 @@ export function List<T extends { id: string }>({
   footer,
   empty,
   onEndReached,
+  topKey,
 }: Props<T>): ReactNode {
+  const list = useRef<FlashListRef<T>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [topKey]);
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

@@ -62,7 +62,12 @@ export function PickerSheet<T extends Option>({
   return (
     <Sheet fixed title={title} onClose={onClose} footer={footer?.(query.trim())}>
       <SearchField autoFocus value={query} onChange={setQuery} />
-      <List items={found} renderRow={renderRow} empty={query ? <NoMatch /> : undefined} />
+      <List
+        topKey={query}
+        items={found}
+        renderRow={renderRow}
+        empty={query ? <NoMatch /> : undefined}
+      />
     </Sheet>
   );
 }

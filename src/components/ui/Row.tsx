@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
+  titleLines?: number;
   detail?: string | null;
   icon?: IconName;
   leading?: ReactNode;
@@ -23,6 +24,7 @@ interface Props {
 
 export function Row({
   title,
+  titleLines,
   detail,
   icon,
   leading,
@@ -38,7 +40,9 @@ export function Row({
       {leading}
       {icon && <Icon name={icon} tone={tone} />}
       <Column gap="none" grow>
-        <Text tone={tone}>{title}</Text>
+        <Text tone={tone} numberOfLines={titleLines}>
+          {title}
+        </Text>
         {detail ? (
           <Text kind="small" tone="muted">
             {detail}
