@@ -44,11 +44,11 @@ function inHandyUnit(qty: Exact, unit: string): Omit<Reading, 'places'> {
   return METRIC.includes(unit) ? { qty: amount, unit: standard.base } : { qty, unit };
 }
 
-const HUNDREDTH = exact('0.01');
-
+/** An amount that comes out even is shown whole. A scale is finer than a spoon or a count. */
 function placesFor(qty: Exact, unit: string): number {
-  if (unit === 'kg' || unit === 'l' || qty.lt(1)) return 3;
-  if (qty.lt(10) || qty.divisible(HUNDREDTH)) return 2;
+  if (unit === 'kg' || unit === 'l' || qty.lt('0.1')) return 3;
+  if (qty.lt(1)) return qty.divisible('0.001') ? 3 : 2;
+  if (qty.divisible('0.01') || (qty.lt(10) && METRIC.includes(unit))) return 2;
   return qty.lt(100) ? 1 : 0;
 }
 

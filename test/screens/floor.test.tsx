@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useTimerStore } from '@/stores/timers';
 import { createFakeBackend } from '../fake/backend';
 import { dish, enterBook, ingredient, sub } from '../support/book';
 import { plan, tick, wasteOf } from '../support/floor';
@@ -58,7 +59,7 @@ test('waste of a recent item is three taps and a number, within its limit', asyn
   expect(sent(backend, 'logWaste')[1]).toMatchObject({ qty: '250', reason: 'prep_error' });
 });
 
-test('cooking mode names a missing conversion, and sets an alarm for a timer', async () => {
+test('cooking mode names a missing conversion, and keeps a timer until sign-out', async () => {
   const { backend, made } = await cooksKitchen(({ chef }) =>
     enterBook(chef, {
       recipes: [
@@ -84,4 +85,9 @@ test('cooking mode names a missing conversion, and sets an alarm for a timer', a
   });
   fireEvent.press(screen.getByText('Stop'));
   expect(alarms.cancel).toHaveBeenCalledWith(alarm.id);
+
+  fireEvent.press(screen.getByText('Start timer 10:00'));
+  backend.tables.identity.member.active = false;
+  await pass(60_000);
+  expect(useTimerStore.getState().timers).toEqual([]);
 });

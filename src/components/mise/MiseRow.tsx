@@ -43,9 +43,9 @@ export function MiseRow({ item, clock }: Props): ReactNode {
   const format = useFormat();
   const toggle = useToggleTick();
   const byline = useByline({ item, clock });
-  const { label, recipe_id } = item;
+  const { label, recipe_id, queueState = 'sent' } = item;
   const done = item.done_at !== null;
-  const struck = { tone: done ? 'muted' : 'plain', style: done && styles.struck } as const;
+  const tone = done ? 'muted' : 'plain';
 
   return (
     <Inline gap="none" align="stretch">
@@ -56,18 +56,24 @@ export function MiseRow({ item, clock }: Props): ReactNode {
         style={styles.tick}
       >
         <TickBox ticked={done} />
-        <Column gap="none" align="flex-start" grow>
-          <Text {...struck}>{label}</Text>
-          {byline ? (
-            <Text kind="small" tone="muted">
-              {byline}
+        <Column gap="none" grow>
+          <Inline wrap justify="space-between" style={styles.what}>
+            <Text tone={tone} style={done && styles.struck}>
+              {label}
             </Text>
-          ) : null}
-          <QueueBadge state={item.queueState} />
+            <Text kind="strong" tone={tone}>
+              {format.quantity(item.qty, item.unit)}
+            </Text>
+          </Inline>
+          <Inline>
+            <QueueBadge state={queueState} />
+            {byline && queueState === 'sent' ? (
+              <Text kind="small" tone="muted">
+                {byline}
+              </Text>
+            ) : null}
+          </Inline>
         </Column>
-        <Text kind="strong" align="right" tone={struck.tone} style={styles.quantity}>
-          {format.quantity(item.qty, item.unit)}
-        </Text>
       </Touchable>
       {recipe_id && (
         <Touchable
@@ -94,7 +100,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   struck: { textDecorationLine: 'line-through' },
-  quantity: { maxWidth: '40%' },
+  what: { rowGap: 0 },
   cook: {
     alignItems: 'center',
     minWidth: sizes.target + space.sm,
