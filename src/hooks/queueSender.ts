@@ -45,7 +45,8 @@ async function uploadPhoto(sender: Sender, item: QueueItem): Promise<QueueItem['
   if (!body) throw invalid(i18n.t('queue.photoGone'));
   const { file_key } = await backendOf(sender).uploadMedia({ body });
   const input = { ...item.input, body: { ...item.input.body, photo_key: file_key } };
-  await changeQueued(item.id, { input });
+  // Noting the key only saves a second upload, so full storage does not stop the item here.
+  await Promise.allSettled([changeQueued(item.id, { input })]);
   return input;
 }
 

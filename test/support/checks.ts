@@ -23,3 +23,9 @@ export const checksAt = async (client, location, query = {}) =>
 export const signOffOf = ({ task_id, due_at }, details = {}) => ({
   body: { id: randomUUID(), task_id, due_at, signed_at: due_at, value_c: '4', ...details },
 });
+
+/** A zone in which it is now between 12:00 and 13:00, for tests that cannot set the server's clock. */
+export function zoneAtNoon() {
+  const hoursWest = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+}

@@ -6,7 +6,9 @@ import { TodayCard } from '@/components/today/TodayCard';
 import { useTodaysChecks } from '@/hooks/useChecks';
 import { CheckRow } from './CheckRow';
 
-const MOST_ROWS = 3;
+const USUAL_ROWS = 3;
+/** Overdue checks get more room. */
+const MOST_ROWS = 8;
 
 /** On Today: the checks that are due or overdue. */
 export function ChecksCard(): ReactNode {
@@ -29,6 +31,7 @@ export function ChecksCard(): ReactNode {
   );
   if (news.length === 0) return <TodayCard {...card} tone="good" status={t('haccp.allDone')} />;
 
+  const rows = Math.min(Math.max(counts.overdue, USUAL_ROWS), MOST_ROWS);
   const first = [...data.checks.filter(isOpen), ...data.checks.filter(({ flagged }) => flagged)];
   return (
     <TodayCard
@@ -36,7 +39,7 @@ export function ChecksCard(): ReactNode {
       tone={news[0] === 'due' ? 'muted' : 'bad'}
       status={news.map((kind) => t(`haccp.counts.${kind}`, { count: counts[kind] })).join(' · ')}
     >
-      {first.slice(0, MOST_ROWS).map((check) => (
+      {first.slice(0, rows).map((check) => (
         <CheckRow key={checkKey(check)} check={check} clock={data.clock} />
       ))}
     </TodayCard>

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChoice, FormNumber, FormText } from '@/components/form/fields';
+import { FormNumber, FormText } from '@/components/form/fields';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { Submit } from '@/components/form/Submit';
 import { PhotoField } from '@/components/photos/PhotoField';
@@ -18,6 +18,7 @@ import type { LocalFile } from '@/services/backend';
 import { textStyles } from '@/theme/type';
 import { AddressedCheck, CheckFrame, type CheckProps } from './AddressedCheck';
 import { useCheckWords } from './useCheckWords';
+import { YesOrNo } from './YesOrNo';
 
 /** A new photo, or in a correction the key of the original's. */
 type Evidence = LocalFile | string | null;
@@ -39,6 +40,7 @@ function SignOffForm({
     note: original?.note ?? '',
     photo_key: original?.photo_key ?? null,
   });
+  const answer = useController({ control, name: 'value_bool' });
   const photo = useController({ control, name: 'photo_key' });
   const inRange = isInRange(terms, useWatch({ control }));
   const colleague = !original && check.records.find(({ signed_by }) => signed_by !== member.id);
@@ -105,14 +107,10 @@ function SignOffForm({
           style={textStyles.hero}
         />
       ) : (
-        <FormChoice
-          control={control}
-          name="value_bool"
-          label={t('haccp.question')}
-          choices={[
-            { value: true, label: t('haccp.yes') },
-            { value: false, label: t('haccp.no') },
-          ]}
+        <YesOrNo
+          value={answer.field.value}
+          onChange={answer.field.onChange}
+          error={answer.fieldState.error?.message}
         />
       )}
       {inRange === false && (

@@ -15,6 +15,7 @@ import { useKitchenClock } from '@/hooks/useKitchenClock';
 import { useOnline } from '@/hooks/useOnline';
 import { useQueueActions, useQueueTrouble, useUnsent, type QueueItem } from '@/hooks/useQueue';
 import { failureMessage } from '@/locales/failure';
+import { Unreachable } from '@/services/backend';
 import { QueueBadge } from './QueueBadge';
 
 interface ItemProps {
@@ -82,7 +83,8 @@ export function QueueScreen(): ReactNode {
   const format = useFormat();
   const { moment } = useKitchenClock().data ?? format;
   const next = items.find(({ state }) => state === 'waiting');
-  const stalled = useOnline() && Boolean(setback);
+  const failing = useOnline() && Boolean(setback);
+  const stalled = failing && !(setback instanceof Unreachable);
 
   return (
     <Screen title={t('queue.title')}>
@@ -102,7 +104,7 @@ export function QueueScreen(): ReactNode {
           key={item.id}
           item={item}
           when={moment(item.queuedAt)}
-          stuck={stalled && item === next}
+          stuck={failing && item === next}
         />
       ))}
       {items.length + unreadable === 0 && (
