@@ -3,23 +3,30 @@ import { invalid } from '@brunoise/core/contract/errors';
 import { day } from '@brunoise/core/contract/fields';
 import type { Check, Period } from '@brunoise/core/contract/haccpChecks';
 import type { Page, PageQuery } from '@brunoise/core/contract/paging';
-import { addDays, eachDate } from '@brunoise/core/schedule/dates';
+import { eachDate } from '@brunoise/core/schedule/dates';
 import { occurrencesOn, type Occurrence } from '@brunoise/core/schedule/occurrences';
 import { checkKey, judge } from '@brunoise/core/schedule/status';
 import { createTimetable } from '../days/timetable';
+import { rows } from '../db/sql';
 import type { Work } from '../work';
-import type { TaskVersion } from './entities';
-import { recordsIn, type SignedRecord } from './records';
+import type { StoredRecord, TaskVersion } from './entities';
+import { termsOf, withTerms, type SignedRecord } from './records';
 import { findVersions } from './tasks';
 
-const DAYS_AT_ONCE = 14;
+/** About as many are read at once, so that a page costs the same in a kitchen of any size. */
+const RECORDS_AT_ONCE = 300;
 
 type Unsigned = Omit<Check, 'records' | 'status' | 'flagged'>;
 
 function toUnsigned({ version, date, due_at, missed_at }: Occurrence<TaskVersion>): Unsigned {
-  const { id, revision, name, kind, min_c, max_c, photo_required } = version;
-  const terms = { name, kind, min_c, max_c, photo_required };
-  return { task_id: id, task_revision: revision, date, due_at, missed_at, ...terms };
+  return {
+    task_id: version.id,
+    task_revision: version.revision,
+    date,
+    due_at,
+    missed_at,
+    ...termsOf(version),
+  };
 }
 
 /** A signed check keeps the terms of its first sign-off, even if an edit took it off the plan. */
@@ -38,14 +45,24 @@ export async function* checksByDay(
   period: Period,
 ): AsyncGenerator<Check[]> {
   const versions = await findVersions(work, { location_id: locationId });
-  const tasks = [...groupBy(versions, ({ id }) => id).values()];
+  const tasks = groupBy(versions, ({ id }) => id);
+  if (tasks.size === 0) return;
   const timetable = createTimetable();
-  for (let from = period.from; from <= period.to; from = addDays(from, DAYS_AT_ONCE)) {
-    const last = addDays(from, DAYS_AT_ONCE - 1);
-    const to = last < period.to ? last : period.to;
-    const records = groupBy(await recordsIn(work, locationId, { from, to }), ({ date }) => date);
-    for (const date of eachDate(from, to)) {
-      const planned = tasks.flatMap((task) => occurrencesOn(task, date, timetable));
+  const dailyTimes = [...tasks.values()].flatMap((task) => task.at(-1)?.due_times ?? []);
+  const daysAtOnce = Math.ceil(RECORDS_AT_ONCE / dailyTimes.length);
+  const datesLeft = eachDate(period.from, period.to);
+
+  while (datesLeft.length > 0) {
+    const dates = datesLeft.splice(0, daysAtOnce);
+    const stored = await rows<StoredRecord>(
+      work.db,
+      'SELECT * FROM haccp_records WHERE location_id = $1 AND date BETWEEN $2 AND $3 ORDER BY seq',
+      [locationId, dates[0], dates.at(-1)],
+    );
+    const signed = stored.map((record) => withTerms(record, tasks.get(record.task_id)));
+    const records = groupBy(signed, ({ date }) => date);
+    for (const date of dates) {
+      const planned = [...tasks.values()].flatMap((task) => occurrencesOn(task, date, timetable));
       yield checksOfDay(planned.map(toUnsigned), records.get(date) ?? [], work.now.getTime());
     }
   }

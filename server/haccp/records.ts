@@ -3,9 +3,9 @@ import {
   DAYS_AHEAD,
   type CheckStatus,
   type HaccpRecord,
-  type Period,
   type SignOffInput,
 } from '@brunoise/core/contract/haccpChecks';
+import type { TaskTerms } from '@brunoise/core/contract/haccpTasks';
 import type { Member } from '@brunoise/core/contract/identity';
 import { exact } from '@brunoise/core/numbers/exact';
 import { addDays, DAY_MS, MINUTE_MS } from '@brunoise/core/schedule/dates';
@@ -14,7 +14,6 @@ import { isInRange, signOffRules } from '@brunoise/core/schedule/signOff';
 import { checkKey, statusAt } from '@brunoise/core/schedule/status';
 import { dayOf, dayStart } from '../days/locationDay';
 import { createTimetable } from '../days/timetable';
-import { rows } from '../db/sql';
 import { attachPhoto } from '../media/service';
 import type { Work } from '../work';
 import { HaccpRecords, type StoredRecord, type TaskVersion } from './entities';
@@ -26,24 +25,20 @@ type Signing = Work & { member: Member };
 /** A phone whose clock is a little fast begins the day before the server does. */
 const CLOCK_SLACK_MS = 10 * MINUTE_MS;
 
-function selectRecords({ db }: Work, where: string, params: unknown[]): Promise<SignedRecord[]> {
-  return rows<SignedRecord>(
-    db,
-    `SELECT r.*, t.name, t.kind, t.min_c, t.max_c, t.photo_required FROM haccp_records r
-     JOIN haccp_tasks t ON t.id = r.task_id AND t.revision = r.task_revision
-       AND t.location_id = r.location_id
-     WHERE ${where} ORDER BY r.seq`,
-    params,
-  );
+export function termsOf({ name, kind, min_c, max_c, photo_required }: TaskTerms): TaskTerms {
+  return { name, kind, min_c, max_c, photo_required };
 }
 
-/** In the order received. */
-export function recordsIn(work: Work, locationId: string, { from, to }: Period): Promise<SignedRecord[]> {
-  return selectRecords(work, 'r.location_id = $1 AND r.date BETWEEN $2 AND $3', [locationId, from, to]);
+/** A record with the terms that it was signed under. `versions` are its task's, oldest first. */
+export function withTerms(record: StoredRecord, versions: TaskVersion[] = []): SignedRecord {
+  const version = versions[record.task_revision - 1];
+  if (!version) throw new Error(`The task of sign-off ${record.id} is missing.`);
+  return { ...record, ...termsOf(version) };
 }
 
-async function findRecord(work: Work, id: string): Promise<SignedRecord | undefined> {
-  return (await selectRecords(work, 'r.id = $1', [id]))[0];
+async function findRecord(work: Work, id: string): Promise<SignedRecord | null> {
+  const record = await work.db.findOneBy(HaccpRecords, { id });
+  return record && withTerms(record, await findVersions(work, { id: record.task_id }));
 }
 
 function occurrenceAt(versions: TaskVersion[], dueAt: string): Occurrence<TaskVersion> | undefined {
@@ -95,7 +90,8 @@ async function findCheck(work: Work, input: SignOffInput): Promise<Occurrence<Ta
 async function addRecord(work: Signing, input: SignOffInput): Promise<SignedRecord> {
   const { version, date, missed_at } = await findCheck(work, input);
   validate(signOffRules(version), input);
-  if (input.photo_key) await attachPhoto(work, input.photo_key, { locationId: version.location_id });
+  if (input.photo_key)
+    await attachPhoto(work, input.photo_key, { locationId: version.location_id });
   const record: SignedRecord = {
     ...version,
     ...input,
@@ -128,7 +124,9 @@ export async function signOff(
   input: SignOffInput,
 ): Promise<HaccpRecord & { status: CheckStatus }> {
   // A replay can arrive while the first is still being stored.
-  await work.db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [work.orgId + input.id]);
+  await work.db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    work.orgId + input.id,
+  ]);
   const earlier = await findRecord(work, input.id);
   if (earlier && !isReplay(earlier, input, work.member))
     throw new Refusal(409, 'signed_already', 'A sign-off cannot be changed. Add a correction.');

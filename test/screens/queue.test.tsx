@@ -110,7 +110,7 @@ test('a record is not sent once another member has signed in during its upload',
   const author = backend.tables.identity;
   const signIn = (token, identity) => {
     backend.tables.identity = identity;
-    act(() => useSessionStore.setState({ token, identity }));
+    act(() => void useSessionStore.setState({ token, identity }));
     return pass(20_000);
   };
   await signIn('another', { ...author, member: { ...author.member, id: author.organization.id } });

@@ -55,7 +55,7 @@ function RecordCard({ record, check, clock }: CheckProps & { record: HaccpRecord
       </Column>
       <Remark label={t('haccp.correctiveNote')} text={record.corrective_note} />
       <Remark label={t('haccp.note')} text={record.note} />
-      {photo && <Photo photo={photo} label={t('photos.photo')} />}
+      {photo && <Photo whole photo={photo} label={t('photos.photo')} style={styles.photo} />}
       {stands && (
         <Button
           kind="outline"
@@ -103,4 +103,7 @@ export function CheckScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  struck: { textDecorationLine: 'line-through' },
+  photo: { width: '100%', height: 300 },
+});

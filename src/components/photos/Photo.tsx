@@ -10,10 +10,12 @@ interface Props {
   photo: string | LocalFile;
   /** Blank for a picture that only decorates. */
   label: string;
+  /** Nothing is cropped, as a photo that is evidence needs. */
+  whole?: boolean;
   style?: StyleProp<ImageStyle>;
 }
 
-export function Photo({ photo, label, style }: Props): ReactNode {
+export function Photo({ photo, label, whole, style }: Props): ReactNode {
   const { backend } = useServices();
   const source = useMemo(
     () => (typeof photo === 'string' ? backend.photoSource(photo) : { uri: photo.uri }),
@@ -24,7 +26,7 @@ export function Photo({ photo, label, style }: Props): ReactNode {
       source={source}
       accessibilityLabel={label}
       cachePolicy="memory"
-      contentFit="cover"
+      contentFit={whole ? 'contain' : 'cover'}
       style={[styles.photo, style ?? styles.wide]}
     />
   );

@@ -7,7 +7,7 @@ import { useQueueSender } from '@/hooks/useQueue';
 import type { ReceivedNotice } from '@/services/push';
 
 function showNotice({ title, body, path, tapped }: ReceivedNotice): void {
-  if (!tapped) toast.done(`${title}: ${body}`);
+  if (!tapped) toast.notice(`${title}: ${body}`);
   else if (path) router.navigate(path);
 }
 

@@ -15,19 +15,27 @@ type Undo = () => Promise<unknown>;
 const BRIEF_MS = 2500;
 const LONG_MS = 8000;
 
-function show(type: 'success' | 'error', text1: string, undo?: Undo): void {
+const ICONS = {
+  success: 'checkmark-circle-outline',
+  info: 'alarm-outline',
+  error: 'warning-outline',
+} as const;
+type Kind = keyof typeof ICONS;
+
+function show(type: Kind, text1: string, undo?: Undo): void {
   AccessibilityInfo.announceForAccessibility(text1);
   Toast.show({
     type,
     text1,
     props: { undo },
-    visibilityTime: undo || type === 'error' ? LONG_MS : BRIEF_MS,
+    visibilityTime: undo || type !== 'success' ? LONG_MS : BRIEF_MS,
   });
 }
 
 /** A toast lies under any open sheet, so a sheet shows its own failures with `<Failure>`. */
 export const toast = {
   done: (message: string, undo?: Undo): void => show('success', message, undo),
+  notice: (message: string): void => show('info', message),
   failed: (error: unknown): void => show('error', failureMessage(error)),
 };
 
@@ -46,10 +54,7 @@ function ToastCard({
   };
   return (
     <Inline role="status" style={[styles.card, type === 'error' && styles.failed]}>
-      <Icon
-        name={type === 'error' ? 'warning-outline' : 'checkmark-circle-outline'}
-        tone="inverse"
-      />
+      <Icon name={ICONS[type as Kind]} tone="inverse" />
       <Text tone="inverse" style={styles.message}>
         {text1}
       </Text>
@@ -71,7 +76,7 @@ const renderCard = (params: ToastConfigParams<{ undo?: Undo }>): ReactNode => (
 export function ToastHost(): ReactNode {
   return (
     <Toast
-      config={{ success: renderCard, error: renderCard }}
+      config={{ success: renderCard, info: renderCard, error: renderCard }}
       topOffset={useSafeAreaInsets().top + space.sm}
     />
   );
