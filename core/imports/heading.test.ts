@@ -13,12 +13,14 @@ test.each([
 
 const suppliers = [
   { id: 'creamery', name: 'Crèmerie du Nord SARL', customer_no: null },
+  { id: 'hartley', name: 'Hartley Catering', customer_no: null },
   { id: 'metro', name: 'Metro', customer_no: '0044172' },
   { id: 'fish', name: 'Metro Fish', customer_no: '12' },
 ];
 
 test.each([
   [['CREMERIEDU NORD S.A.R.L.'], 'creamery'],
+  [['Harley Catering Supplies'], 'hartley'],
   [['Metro Fish Ltd'], 'fish'],
   [['Cash & Carry', 'Customer: 0044172'], 'metro'],
   [['Metropolitan Meats', '12 Market Street'], null],

@@ -37,7 +37,15 @@ export function onlyOne<T>(items: readonly T[]): T | null {
 const LEGAL_FORMS =
   /( (b v|bv|n v|nv|vof|ltd|limited|plc|inc|llc|co|gmbh|kg|ag|sa|s a|sas|sarl|sl|s l))+$/;
 /** A shorter number or run of letters may stand in any letterhead by chance. */
-const TELLING = { number: 5, letters: 10 };
+const TELLING = { number: 5, letters: 10, misread: 15 };
+
+/** Whether a text holds these letters but for one, which a photo may have lost or changed. */
+function nearlyHolds(text: string, letters: string): boolean {
+  for (let slip = 1; slip < letters.length - 1; slip += 1) {
+    if (new RegExp(`${letters.slice(0, slip)}.?${letters.slice(slip + 1)}`).test(text)) return true;
+  }
+  return false;
+}
 
 /** The one supplier whose name or customer number stands in a letterhead. */
 export function supplierInLetterhead(
@@ -58,7 +66,8 @@ export function supplierInLetterhead(
         ? unspaced.includes(letters)
         : name !== '' && page.includes(` ${name} `);
     const numbered = number.length >= TELLING.number && page.includes(` ${number} `);
-    return { id: supplier.id, name, signs: Number(named) + Number(numbered) };
+    const nearly = named || (letters.length >= TELLING.misread && nearlyHolds(unspaced, letters));
+    return { id: supplier.id, name, signs: Number(nearly) + Number(named) + 2 * Number(numbered) };
   });
   const most = Math.max(1, ...sightings.map(({ signs }) => signs));
   const best = sightings.filter(({ signs }) => signs === most);
