@@ -28,6 +28,8 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: CREAM },
+    // Without it, Android 12 and later may ring a cooking timer minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     intentFilters: domains.map((host) => ({
       action: 'VIEW',
