@@ -115,7 +115,7 @@ test('a chef adds, drags, edits and deletes items', async ({ page, kitchen }) =>
   await button(page, 'Test cook').click();
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await expect(box(page, 'Stock For Test cook 1 batch')).toBeVisible();
+  await expect(box(page, 'Stock 1 batch For Test cook')).toBeVisible();
 
   await button(page, 'Edit list').click();
   await expectAccessible(page);

@@ -42,7 +42,7 @@ function Recipes({ recipes }: { recipes: FloorItem[] }): ReactNode {
   return (
     <>
       <SearchField value={query} onChange={setQuery} />
-      <List items={found} renderRow={renderRow} empty={<NoMatch />} />
+      <List topKey={query} items={found} renderRow={renderRow} empty={<NoMatch />} />
     </>
   );
 }
