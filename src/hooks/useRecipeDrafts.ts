@@ -10,17 +10,15 @@ export function keptDraft(path: string): RecipeDraft | undefined {
   return useDraftStore.getState()[path] as RecipeDraft | undefined;
 }
 
-/** The names of the unsaved recipes, by the path of their editor. */
-export function useRecipeDraftNames(): Record<string, string> {
+/** The editors that hold an unsaved recipe. */
+export function useDraftPaths(): string[] {
   return useDraftStore(
-    useShallow((drafts) =>
-      Object.fromEntries(
-        Object.entries(drafts)
-          .filter(([path]) => path.startsWith('/recipes/'))
-          .map(([path, draft]) => [path, (draft as RecipeDraft).name]),
-      ),
-    ),
+    useShallow((drafts) => Object.keys(drafts).filter((path) => path.startsWith('/recipes/'))),
   );
+}
+
+export function useDraftName(path: string): string | undefined {
+  return useDraftStore((drafts) => (drafts[path] as RecipeDraft | undefined)?.name);
 }
 
 interface DraftKeeper {

@@ -4,20 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { useDraftName } from '@/hooks/useRecipeDrafts';
 
-/** Leads back to the edits that a restart cut short. `drafts` holds their names by editor path. */
-export function DraftRows({ drafts }: { drafts: Record<string, string> }): ReactNode {
+function DraftRow({ path }: { path: string }): ReactNode {
   const { t } = useTranslation();
   return (
+    <Row
+      icon="create-outline"
+      title={useDraftName(path) || t('recipes.editor.new')}
+      trailing={<Badge tone="pending" label={t('recipes.draft.unsaved')} />}
+      onPress={() => router.push(path)}
+    />
+  );
+}
+
+/** Leads back to the edits that a restart cut short. */
+export function DraftRows({ paths }: { paths: string[] }): ReactNode {
+  return (
     <RowGroup>
-      {Object.entries(drafts).map(([path, name]) => (
-        <Row
-          key={path}
-          icon="create-outline"
-          title={name || t('recipes.editor.new')}
-          trailing={<Badge tone="pending" label={t('recipes.draft.unsaved')} />}
-          onPress={() => router.push(path)}
-        />
+      {paths.map((path) => (
+        <DraftRow key={path} path={path} />
       ))}
     </RowGroup>
   );

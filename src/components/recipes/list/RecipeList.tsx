@@ -11,7 +11,7 @@ import { PickerSheet } from '@/components/ui/PickerSheet';
 import { NoneArchived } from '@/components/ui/removal';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { useRecipeDraftNames } from '@/hooks/useRecipeDrafts';
+import { useDraftPaths } from '@/hooks/useRecipeDrafts';
 import { useSearch } from '@/hooks/useSearch';
 import { space } from '@/theme/tokens';
 import { details } from '../wording';
@@ -62,7 +62,7 @@ interface Props {
 export function RecipeList({ recipes, filter, order, query }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const drafts = useRecipeDraftNames();
+  const drafts = useDraftPaths();
   const found = useSearch(recipes, query);
   const shown = useMemo(() => {
     const anyType = filter === 'all' || filter === 'archived';
@@ -81,7 +81,7 @@ export function RecipeList({ recipes, filter, order, query }: Props): ReactNode 
     );
   };
   const count = shown.length;
-  const hasDrafts = filter === 'all' && !query && Object.keys(drafts).length > 0;
+  const hasDrafts = filter === 'all' && !query && drafts.length > 0;
   return (
     <>
       {count > 0 && (
@@ -100,7 +100,7 @@ export function RecipeList({ recipes, filter, order, query }: Props): ReactNode 
       <List
         key={`${filter} ${order}`}
         items={shown}
-        header={hasDrafts ? <DraftRows drafts={drafts} /> : undefined}
+        header={hasDrafts ? <DraftRows paths={drafts} /> : undefined}
         renderRow={(recipe) => <RecipeListRow recipe={recipe} />}
         empty={empty()}
       />
