@@ -1,5 +1,6 @@
 import type { Book } from '../costing/book';
 import type { Line } from '../costing/line';
+import { readable } from '../floor/scaling';
 import { HUNDRED, isZero, toRatio, type Exact } from '../numbers/exact';
 import { conversion } from '../units/convert';
 import { STANDARD_UNITS, TRADE_UNITS } from '../units/standard';
@@ -40,11 +41,8 @@ export function workingOf(line: Line, book: Book): Working | null {
 /** A line for this many batches, in the unit that a cook would say: 40 ml, not 0.04 l. */
 export function partOf<L extends Line>(line: L, batches: Exact): L {
   if (batches.equals(1)) return line;
-  const qty = batches.mul(line.qty);
-  const standard = STANDARD_UNITS.get(line.unit);
-  return standard && qty.lt(1) && TRADE_UNITS[standard.base].unit === line.unit
-    ? { ...line, qty: toRatio(qty.mul(standard.size)), unit: standard.base }
-    : { ...line, qty: toRatio(qty) };
+  const { qty, unit } = readable(batches.mul(line.qty), line.unit);
+  return { ...line, qty: toRatio(qty), unit };
 }
 
 /** A cost as a percentage of a total. Null where the total is 0. */

@@ -7,9 +7,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shell/Screen';
 import { Loaded, together, type Loading } from '@/components/ui/Loaded';
-import { useIngredients } from '@/hooks/useIngredients';
+import { usePantryContents } from '@/hooks/usePantryContents';
 import { keptDraft } from '@/hooks/useRecipeDrafts';
-import { useRecipe, useRecipes } from '@/hooks/useRecipes';
+import { useRecipe } from '@/hooks/useRecipes';
 import { useSettings } from '@/hooks/useSettings';
 import { RecipeForm, type EditorProps } from './RecipeForm';
 
@@ -18,8 +18,7 @@ function RecipeEditor({
   source,
   ...editor
 }: EditorProps & { source?: Loading<Recipe> }): ReactNode {
-  const ingredients = useIngredients();
-  const recipes = useRecipes();
+  const { ingredients, recipes } = usePantryContents();
   const settings = useSettings();
   const pantry = useMemo(
     () =>

@@ -98,7 +98,7 @@ export function RecipeList({ recipes, filter, order, query }: Props): ReactNode 
         </Inline>
       )}
       <List
-        key={`${filter} ${order}`}
+        topKey={`${filter} ${order} ${query}`}
         items={shown}
         header={hasDrafts ? <DraftRows paths={drafts} /> : undefined}
         renderRow={(recipe) => <RecipeListRow recipe={recipe} />}

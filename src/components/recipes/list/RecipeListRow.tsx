@@ -23,6 +23,7 @@ export const RecipeListRow = memo(function RecipeListRow({
     <Row
       leading={<Thumbnail recipe={recipe} />}
       title={recipe.name}
+      titleLines={3}
       detail={
         selling_price && selling_price_ex_vat
           ? t('recipes.list.sellsAt', { price: format.money(selling_price) })

@@ -16,6 +16,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ArchivedNotice, DeleteButton } from '@/components/ui/removal';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/useFormat';
+import { usePantryAhead } from '@/hooks/usePantryContents';
 import { useDeleteRecipe, useRecipeTree, useRestoreRecipe } from '@/hooks/useRecipes';
 import { details, outputWords } from '../wording';
 import { CostedLines } from './CostedLines';
@@ -77,6 +78,7 @@ export function RecipeScreen(): ReactNode {
   const tree = useRecipeTree(id);
   const recipe = tree.data?.recipes.find((one) => one.id === id.toLowerCase());
   const live = recipe?.archived === false;
+  usePantryAhead(live);
   return (
     <Screen
       title={recipe?.name ?? t('recipes.page.title')}
