@@ -10,8 +10,16 @@ export interface Sum {
   price: Amount;
   /** What the price may have been multiplied by, the likeliest first. */
   multipliers: [Charged, Exact][];
-  /** What the total may be without its VAT. */
+  /** The total as printed, and then what it may be without its VAT. */
   netTotals: Exact[];
+}
+
+export interface Proof {
+  charged: Charged;
+  multiplier: Exact;
+  discountPct: Exact;
+  /** The total has VAT on top of the price. */
+  addsVat: boolean;
 }
 
 /** A discount as printed: `stated` where it is plainly a percentage. */
@@ -62,7 +70,7 @@ export function explainTotal(
   { price, multipliers, netTotals }: Sum,
   discount: Discount | null,
   isPhoto: boolean,
-): { charged: Charged; multiplier: Exact; discountPct: Exact } | null {
+): Proof | null {
   const each = price.value.abs();
   for (const [charged, multiplier] of multipliers) {
     const gross = each.mul(multiplier.abs());
@@ -70,10 +78,11 @@ export function explainTotal(
     // that much slack would hide a misread last digit.
     const rounding = exact(`1/${2 * 10 ** Math.min(Math.max(price.places, 2), 6)}`);
     const slack = isPhoto && !discount ? ZERO : multiplier.abs().mul(rounding);
-    const discountPct = meaningsOf(discount, each, gross).find((pct) =>
-      netTotals.some((total) => agree(afterDiscount(gross, pct), total.abs(), slack)),
-    );
-    if (discountPct) return { charged, multiplier, discountPct };
+    for (const [at, total] of netTotals.entries()) {
+      const fits = (pct: Exact): boolean => agree(afterDiscount(gross, pct), total.abs(), slack);
+      const discountPct = meaningsOf(discount, each, gross).find(fits);
+      if (discountPct) return { charged, multiplier, discountPct, addsVat: at > 0 };
+    }
   }
   return null;
 }

@@ -1,6 +1,6 @@
 import { HUNDRED, isZero, ONE, type Exact } from '../numbers/exact';
 import { isBareNumber, readAmount, type Amount } from './amounts';
-import { explainTotal, type Charged, type Discount, type Sum } from './arithmetic';
+import { explainTotal, type Charged, type Discount, type Proof, type Sum } from './arithmetic';
 import type { Conventions } from './conventions';
 import type { Item } from './items';
 import { product, wholeOf } from './pack';
@@ -16,7 +16,7 @@ export interface Charge {
   quantity: Exact | null;
   total: Exact | null;
   /** Null where there is nothing to check the price against, or where the check fails. */
-  proof: { charged: Charged; discountPct: Exact } | null;
+  proof: Proof | null;
   disagrees: boolean;
 }
 

@@ -94,6 +94,8 @@ function castPack(cast: Cast, unit: Column | undefined, isList: boolean): void {
   if (isList && (!cast.pack || mostly(cast.pack, isBareNumber))) move('weight', 'pack_size');
 
   const hasUnits = mostly(cast.pack_unit ?? unit, isUnit);
+  // "Loose" or "bag" tells no more than a unit beside it does.
+  if (unit && cast.pack?.cells.every(hasNoDigit)) cast.pack = undefined;
   if (mostly(cast.pack, isBareNumber)) {
     move('pack', hasUnits && !cast.pack_size ? 'pack_size' : 'pack_count');
   }
@@ -107,7 +109,7 @@ function castPack(cast: Cast, unit: Column | undefined, isList: boolean): void {
     cast.quantity = cast.weight = undefined;
   }
   const lacksUnits = mostly(cast.pack_size ?? cast.pack, (cell) => /\d$/.test(cell));
-  if (lacksUnits && !cast.pack_unit) cast.pack_unit = unit;
+  if ((lacksUnits || cast.order_unit) && !cast.pack_unit) cast.pack_unit = unit;
   else cast.order_unit ??= unit;
 }
 

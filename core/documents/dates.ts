@@ -20,7 +20,7 @@ const MONTHS = [
 const MONTH = anyOf(MONTHS.join(' '));
 const YEAR = String.raw`(?:20)?\d\d`;
 const DATE = new RegExp(
-  String.raw`(?<![\d/-]|\d\.)(?:20\d\d([-/.])\d\d?\1\d\d?|\d\d?([-/.])\d\d?\2${YEAR}|\d\d?(?:st|nd|rd|th|er|\.)?[ -]?(?:de )?${MONTH}[.,]?[ -]?(?:de )?${YEAR}|\b${MONTH}\.? ?\d\d?(?:st|nd|rd|th)?(?:, ?| )20\d\d)(?!\d|[./-]\d{1,2}\b(?![./-]))`,
+  String.raw`(?<![\d/-]|\d\.)(?:20\d\d([-/.])\d\d?\1\d\d?|\d\d?([-/.])\d\d?\2${YEAR}|\d\d?(?:st|nd|rd|th|er|\.)?[ -]?(?:de )?${MONTH}[.,]?[ -]?(?:de )?${YEAR}|\b${MONTH}\.? ?\d\d?(?:st|nd|rd|th)?(?: ?, ?| )20\d\d)(?!\d|[./-]\d{1,2}\b(?![./-]))`,
   'g',
 );
 

@@ -1,5 +1,6 @@
 import { distinct } from '../collections';
 import type { ColumnRole } from './reading';
+import { TAX } from './vat';
 import { anyOf, editDistance, squash } from './words';
 
 /** `article` and `unit` depend on what stands under them. `other` is known, and of no use. */
@@ -13,9 +14,8 @@ const OWNER = anyOf('supplier vendor our stock order bestel bestell cat catalog 
 const QUANTITY = anyOf(
   'qty quantity qnty quant qte quantite aantal aant menge anzahl anz cant cantidad hoeveelheid',
 );
-const CASE = anyOf('case cs pack box carton ctn colli collo doos karton colis caja ve vpe');
+const CASE = anyOf('case cs pack box carton ctn colli collo doos kist karton colis caja ve vpe');
 const MONEY = anyOf(String.raw`[€£$] eur euro euros gbp usd chf`);
-const TAX = anyOf('vat btw mwst ust tva iva tax gst steuer');
 
 const whole = (words: string): RegExp => new RegExp(`^${anyOf(words)}$`);
 const within = (words: string): RegExp => new RegExp(anyOf(words));
@@ -49,7 +49,7 @@ const RULES: [Heading, RegExp][] = [
   [
     'discount',
     whole(
-      `(?:%|line|montant|tauxde)?(?:discount|disc|korting|kort|rabatt?|rab|nachlass|remise|rem|descuento|dto|dcto)(?:amount|pct|percent|percentage|rate|in)?(?:%|${MONEY})? %desc desc%`,
+      `(?:%|line|montant|tauxde)?(?:discount|disc|korting|kort|rabatt?|rab|nachlass|remise|rem|descuento|dto|dcto)(?:amount|pct|percent|percentage|rate|in)?(?:%.*|${MONEY})? %desc desc%`,
     ),
   ],
   [
@@ -72,8 +72,8 @@ const RULES: [Heading, RegExp][] = [
   ['total', whole(`(?:net|nett|netto|neto)(?:ht|${MONEY})?`)],
   [
     'pack_count',
-    whole(`(?:${QUANTITY}|units?|items|pieces|pcs|stuks|stuck|stk|uds|unidades|unites|nb)(?:per|in|pro|je|par|por|x)?${CASE}
-      (?:case|pack)count casepack colisage pcb`),
+    whole(`(?:${QUANTITY}|units?|items|pieces|pcs|(?:aantal)?(?:stuks|eenheden)|stuck|stk|uds|unidades|unites|nb)(?:per|in|pro|je|par|por|x)?${CASE}
+      (?:case|pack)count colligrootte casepack colisage pcb`),
   ],
   ['pack_unit', whole('(?:pack|size|content)(?:unit|uom) inhouds?eenheid inhalts?einheit')],
   ['pack_size', whole(`size unitsize itemsize pack${QUANTITY} grosse taille tamano volume`)],
@@ -102,12 +102,12 @@ const RULES: [Heading, RegExp][] = [
   [
     'description',
     whole(
-      `${ARTICLE}?(?:name|naam|text|details) (?:nom|nombre)(?:du|del|de)?${ARTICLE}? ingredient`,
+      `productservice title ${ARTICLE}?(?:name|naam|text|details) (?:nom|nombre)(?:du|del|de)?${ARTICLE}? ingredient`,
     ),
   ],
   [
     'code',
-    within(`^${OWNER}?${ARTICLE}?${NUMBER}$ ^${NUMBER}(?:de|d|du|del)?(?:${ARTICLE}|fournisseur|proveedor)$
+    within(`^${OWNER}?${ARTICLE}?${NUMBER}$ (?:product|item)(?:code|number)$ ^${NUMBER}(?:de|d|du|del)?(?:${ARTICLE}|fournisseur|proveedor)$
       sku supc ^plu$ ^referen(?:cia|tie|z)$ artnr artikeln(?:r|ummer)`),
   ],
   ['article', whole(ARTICLE)],
@@ -116,14 +116,16 @@ const RULES: [Heading, RegExp][] = [
 export function headingOf(text: string): Heading | null {
   if (text.length > LONGEST_HEADING) return null;
   const squashed = squash(text);
-  return RULES.find(([, rule]) => rule.test(squashed))?.[0] ?? null;
+  const heading = RULES.find(([, rule]) => rule.test(squashed))?.[0];
+  const bare = text.replace(/\(.*\)/, '');
+  return heading ?? (bare === text ? null : headingOf(bare));
 }
 
 /** How much a row looks like the header of a table of products: 0 for not at all. */
 export function scoreHeader(cells: readonly string[]): number {
   if (cells.some((cell) => /^\W{0,3}\d+[.,]\d+\W{0,3}$/.test(cell))) return 0;
-  const known = distinct(cells.map(headingOf)).filter((heading) => heading !== 'other');
-  return known.length >= 2 ? known.length : 0;
+  const known = cells.map(headingOf).filter((heading) => heading && heading !== 'other');
+  return known.length >= 2 ? distinct(known).length : 0;
 }
 
 /** Whether a row is a header beyond doubt: it names both the goods and their price. */

@@ -1,5 +1,5 @@
 import { HUNDRED, isZero, toDecimalOrNull, ZERO, type Exact } from '../numbers/exact';
-import { readAmount } from './amounts';
+import { isMoney, readAmount } from './amounts';
 import { afterDiscount, readDiscount, rowDiscount, type Discount } from './arithmetic';
 import { readCharge, type Charge } from './charge';
 import type { Conventions } from './conventions';
@@ -9,7 +9,7 @@ import type { Size } from './pack';
 import { fitsItemPrice, pricedSize } from './pricedSize';
 import { DOUBTS, type Doubt, type Exclusion, type ReadLine } from './reading';
 import { namedExclusion } from './rowKinds';
-import { LEGIBLE, statedPack, type StatedPack } from './statedPack';
+import { statedPack, type StatedPack } from './statedPack';
 import { findVatRate, headingExcludesVat, headingIncludesVat, isGross, vatRateOf } from './vat';
 
 interface Setting {
@@ -20,6 +20,7 @@ interface Setting {
 
 /** A price that merely equals its total may be the same slip twice, unless both are this clear. */
 const CLEAR = 0.97;
+const LEGIBLE_CODE = 0.9;
 const PACK_ROLES = ['pack_count', 'pack', 'pack_size', 'pack_unit', 'order_unit'] as const;
 
 function takeDiscount(
@@ -37,16 +38,29 @@ function takeDiscount(
 }
 
 /** The rate that the price includes: null for none. */
-function includedVat({ item, headers, conventions }: Setting): Exact | 'unknown' | null {
+function includedVat(
+  { item, headers, conventions }: Setting,
+  { proof }: Charge,
+): Exact | 'unknown' | null {
   const header = headers.price || headers.item_price;
   if (headingExcludesVat(header)) return null;
-  if (!headingIncludesVat(header) && !conventions.includesVat) {
-    return isGross(header) && !headers.discount ? 'unknown' : null;
+  // Totals that include VAT show the price to include it, unless they come from adding it.
+  const isShown =
+    (conventions.includesVat || (proof && headingIncludesVat(headers.total))) && !proof?.addsVat;
+  if (!headingIncludesVat(header) && !isShown) {
+    const mayInclude =
+      (isGross(header) && !headers.discount) || (!proof && headingIncludesVat(headers.total));
+    return mayInclude ? 'unknown' : null;
   }
   const cell = readAmount(item.cells.vat, conventions.mark);
   const own = cell && vatRateOf(cell, headers.vat);
   // A code may mark goods that are not at the document's one stated rate.
-  return own ?? findVatRate([header]) ?? (item.cells.vat ? null : conventions.vatRate) ?? 'unknown';
+  return (
+    own ??
+    findVatRate([header]) ??
+    (item.cells.vat && !isMoney(item.cells.vat) ? null : conventions.vatRate) ??
+    'unknown'
+  );
 }
 
 function takeSize(setting: Setting, pack: StatedPack, charge: Charge): Size | null {
@@ -82,7 +96,7 @@ function isConfirmed(
 ): boolean {
   if (!proof || !price || !total || isZero(total)) return false;
   // A misread code would hand the price to another product.
-  if ((item.confidence?.code ?? 1) < LEGIBLE) return false;
+  if ((item.confidence?.code ?? 1) < LEGIBLE_CODE) return false;
   // Both may have lost their decimal mark.
   if (price.places === 0) return false;
   const clarity = Math.min(item.confidence?.[role] ?? 1, item.confidence?.total ?? 1);
@@ -99,7 +113,7 @@ export function readLine(item: Item, headers: Cells, conventions: Conventions): 
   const charge = readCharge(item, conventions, pack, printed === 'unclear' ? null : printed);
   const discount = takeDiscount(setting, printed, charge);
   const size = takeSize(setting, pack, charge);
-  const vat = includedVat(setting);
+  const vat = includedVat(setting, charge);
   const exclusion = findExclusion(item, charge, discount.pct);
 
   // An unquoted decimal comma splits a CSV's price in two, and pushes a cell past the last header.

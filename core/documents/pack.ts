@@ -19,6 +19,8 @@ export interface Pack {
   /** The containers that the text names for one item and for all of them: `sac` and `colis`. */
   itemName: string | null;
   wholeName: string | null;
+  /** The item and the whole are each described as a thing to order, so either may be priced. */
+  offersBoth: boolean;
   /** About so much, as goods that are weighed out are described. */
   approximate: boolean;
 }
@@ -129,6 +131,7 @@ function combine(mentions: Mention[]): Omit<Pack, 'approximate'> | null {
     item,
     itemName: main.factors.length === 1 ? main.holder : null,
     wholeName: (outer.at(-1) ?? main).holder,
+    offersBoth: outer.length > 0 && main.holder !== null,
   };
 }
 

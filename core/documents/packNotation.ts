@@ -21,7 +21,7 @@ const pattern = (source: string): RegExp => new RegExp(source, 'g');
 const RESPELLINGS: [RegExp, string][] = [
   [/[×*]/g, 'x'],
   [/([a-wyz])\.(?=\d)/g, '$1 '],
-  [/([a-z]{2}[a-wyz]|\b(?:de|of|ca))(?=\d)/g, '$1 '],
+  [/([a-z]{3}|\b(?:de|of|ca))(?=\d)/g, '$1 '],
   [pattern(`${START}${N} ?(?:%|°)`), ';'],
   [pattern(`${START}${N}(?: ?[x/-] ?${N}){0,2} ?(?:"|${anyOf('mm cm m mtr inch mu')}${END})`), ';'],
   [/[a-wyz]\d+ ?x ?\d/g, UNCLEAR],
@@ -38,6 +38,7 @@ const RESPELLINGS: [RegExp, string][] = [
     '$1 piece',
   ],
   [pattern(`${START}([1-9]) (000 ?(?:g|gr|ml))${END}`), '$1$2'],
+  [/(\d ?[a-z]+)[ ,(]+(\d+)[ -]?(?:pack|pk)\b/g, '$1 x $2'],
   // A range grades the goods: fillets of 8-10 oz. After a count, it leaves the pack open.
   [pattern(`\\d ?[x/] ?${N}-${N} ?[a-z]+`), UNCLEAR],
   [pattern(`${START}${N}(?:-| ?(?:tot|to|bis) ?)${N} ?[a-z]*`), ';'],

@@ -7,6 +7,7 @@ import type { Conventions } from './conventions';
 import { headingOf } from './headings';
 import type { Cells, Item } from './items';
 import { inBaseUnit, product, readPack, sameSize, wholeOf, type Pack, type Size } from './pack';
+import { containerOf } from './packWords';
 import { isCasePrice, isUnitPrice } from './priceColumns';
 import type { StatedPack } from './statedPack';
 
@@ -83,14 +84,14 @@ function weighedUnit({ item: { cells }, headers }: Pricing): Size | null {
 /** A unit of "kg" may only say how the goods are measured, and not what the price is for. */
 function byMeasure(size: Size, pricing: Pricing): Size | null {
   const { item, headers, pack, quantity, charged } = pricing;
-  const isPlainUnit =
-    headingOf(headers.order_unit) === 'unit' && /^\D+$/.test(item.cells.order_unit);
+  const isPlainUnit = headingOf(headers.order_unit) === 'unit' && item.cells.order_unit !== '';
   if (charged || !isPlainUnit || findPricedMeasure(item.cells.order_unit)) return size;
+  if (isCasePrice(headers.price)) return pack && pack !== 'unclear' ? wholeOf(pack) : null;
+  if (/\d/.test(item.cells.order_unit)) return size;
   if (quantity && !headers.total)
     return quantity.equals(1) || isUnitPrice(headers.price) ? size : null;
-  if (!pack) return isCasePrice(headers.price) ? null : size;
+  if (!pack) return size;
   if (pack === 'unclear') return null;
-  if (isCasePrice(headers.price)) return wholeOf(pack);
   return pack.place === 'description' || pack.approximate || sameSize(wholeOf(pack), size)
     ? size
     : null;
@@ -150,8 +151,15 @@ function findSize(pricing: Pricing): Size | null {
   if (!pack) return basis?.kind === 'each' ? ONE_PIECE : null;
   if (pack.approximate && !isCasePrice(headers[role])) return null;
   if (role === 'item_price') return wholeOf({ ...pack, counts: pack.counts.slice(1) });
-  if (isCasePrice(headers.price)) return wholeOf(pack);
-  return basis ? partOfPack(pack, basis, pricing) : wholeOf(pack);
+  if (isCasePrice(headers.price)) {
+    const isWhole =
+      item.cells.item_price !== '' ||
+      /pac?k/i.test(headers.price) ||
+      containerOf(pack.wholeName ?? '')?.kind === 'case';
+    return isWhole ? wholeOf(pack) : partOfPack(pack, { kind: 'case', name: '' }, pricing);
+  }
+  if (basis) return partOfPack(pack, basis, pricing);
+  return pack.offersBoth ? null : wholeOf(pack);
 }
 
 /** In the unit that such goods are priced by: kg, l, lb or piece. */

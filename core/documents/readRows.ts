@@ -5,9 +5,11 @@ import { findConventions, type Conventions } from './conventions';
 import { findCurrencies } from './currency';
 import { findDates } from './dates';
 import { rowText, type DocumentKind, type DocumentText, type Section } from './documentText';
-import { byRole, gatherItems } from './items';
+import { gatherItems } from './gatherItems';
+import { byRole } from './items';
 import { readLine } from './line';
 import type { ColumnChoice, Reading, ReadLine } from './reading';
+import { splitHalves } from './sections';
 import { findNumber, isCreditTitle } from './title';
 import { squash } from './words';
 
@@ -32,7 +34,7 @@ function tidy(cell: string): string {
 
 /** Sections under the same header are one table, whose columns are taken once. */
 function toTables(sections: readonly Section[]): Section[] {
-  const filled = sections.filter(({ rows }) => rows.length > 0);
+  const filled = sections.flatMap(splitHalves).filter(({ rows }) => rows.length > 0);
   return [...groupBy(filled, ({ headers }) => headers.map(squash).join()).values()].map(
     (group) => ({
       headers: group[0]?.headers.map(tidy) ?? [],

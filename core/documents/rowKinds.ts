@@ -1,22 +1,29 @@
 import { fold } from '../text';
 import type { Exclusion } from './reading';
+import { TAX } from './vat';
 import { anyOf } from './words';
 
 const SUM = anyOf(`subtota+l soustotal tussentotaal zwischensumme totale?s? totaal summe gesamt
   (?:carried|brought)(?:forward|fwd|over) ubertrag overtebrengen transporteren areporter report sumaysigue suma
   balance baseimponible tebetalen apayer (?:rechnungs|end|netto|brutto|zahl)betrag warenwert
-  amountdue vat btw mwst ust umsatzsteuer mehrwertsteuer tva iva tax`);
+  amountdue ${TAX}`);
 const BESIDE_SUM =
   anyOf(`grand goods invoice order page net nett netto neto gross brutto bruto sales
   due amount ex excl exkl exclusief excluding inc incl inkl inclusief including zzgl ht ttc factuur
   factura facture general bedrag betrag pagina blad seite anterior van von from to of at over auf de
-  eur gbp usd chf laag hoog items lines`);
+  eur gbp usd chf ofwhich waarvan davon dont laag hoog items lines`);
 const SUM_ROW = new RegExp(`^${BESIDE_SUM}{0,3}${SUM}(?:${SUM}|${BESIDE_SUM}){0,5}$`);
 const SUM_WORD = new RegExp(`\\b${SUM}\\b|^(?:sub)?tota|summe\\b`);
 
 /** Whether a row's words name a total or a tax and nothing else, which "Total yoghurt" does not. */
 export function isSumLabel(text: string): boolean {
   return SUM_ROW.test(fold(text).replace(/[^a-z]/g, ''));
+}
+
+const TAX_ROW = new RegExp(`^[^a-z]*${TAX}\\b`);
+
+export function isTaxLabel(text: string): boolean {
+  return TAX_ROW.test(fold(text));
 }
 
 export function mentionsSum(text: string): boolean {
@@ -44,7 +51,7 @@ const NAMED: [Exclusion, RegExp][] = [
     new RegExp(
       `\\b${anyOf(`freight carriage surcharge (?:delivery|shipping|handling|transport|service|fuel|order).${CHARGE}
         (?:vracht|verzend|bezorg|transport|order|administratie|lever|versand|liefer|fracht)(?:kosten|pauschale|gebuhr)[a-z]*
-        [a-z]*(?:toeslag|zuschlag) frais.(?:de|d) gastos.de portes participation.(?:aux?.)?(?:frais|transport)`)}\\b|^(?:standard |express |next day )?${anyOf(
+        [a-z]*(?:toeslag|zuschlag) ^frais.(?:de|d) gastos.de portes participation.(?:aux?.)?(?:frais|transport)`)}\\b|^(?:standard |express |next day )?${anyOf(
         'delivery shipping postage transport transporte vracht bezorging fracht versand lieferung anlieferung maut livraison envio',
       )}(?:[^a-z]*$| (?:and|&|to|en|und|et|y) )`,
     ),

@@ -1,5 +1,5 @@
 import { splitFigure } from './amounts';
-import type { Row, Section } from './documentText';
+import { rowText, type Row, type Section } from './documentText';
 import { findPricedMeasure } from './basis';
 import { headingOf, isFullHeader } from './headings';
 import { isCasePrice, isItemPrice, isUnitPrice } from './priceColumns';
@@ -51,6 +51,23 @@ function finishesHeader(headers: string[], cells: string[]): boolean {
         at > 0 && (headingOf(cell) === 'price' || QUALIFIERS.some((test) => test(cell))),
     )
   );
+}
+
+/** A list that is set in two halves, side by side, repeats its headers. Each half is a table. */
+export function splitHalves(section: Section): Section[] {
+  const { headers, rows } = section;
+  const second = headers.findLastIndex((header) => header === headers.find(Boolean));
+  const [left, right] = [headers.slice(0, second), headers.slice(second)];
+  if (rowText(left) !== rowText(right) || !isFullHeader(left)) return [section];
+  return [[0, second], [second]].map((range) => ({
+    headers: headers.slice(...range),
+    rows: rows
+      .map(({ cells, confidence }) => ({
+        cells: cells.slice(...range),
+        confidence: confidence?.slice(...range),
+      }))
+      .filter(({ cells }) => cells.some(Boolean)),
+  }));
 }
 
 /** A sheet's tables. Each further header starts one, since its columns may differ. */

@@ -1,3 +1,4 @@
+import { toDecimal } from '../numbers/exact';
 import { isBareNumber, readAmount } from './amounts';
 import { readBasis } from './basis';
 import type { Conventions } from './conventions';
@@ -9,8 +10,8 @@ import type { PackPlace } from './packNotation';
 /** A line's pack as its cells state it, before asking how much of it the price buys. */
 export type StatedPack = (Pack & { place: PackPlace }) | 'unclear' | null;
 
-/** Below this, a photographed cell may have lost a digit or a comma that no total would show. */
-export const LEGIBLE = 0.88;
+/** Below this, a photographed pack may have lost a digit or a comma that no total would show. */
+const LEGIBLE = 0.8;
 
 function read(text: string, place: PackPlace, { packMark }: Conventions): StatedPack {
   const pack = readPack(text, place, packMark);
@@ -29,13 +30,19 @@ function sizeText(cells: Cells, headers: Cells): string {
   return /^\d/.test(unit) ? `${size} x ${unit}` : rowText([size, unit]);
 }
 
-function withCount(pack: StatedPack, cell: string, conventions: Conventions): StatedPack {
+function withCount(pack: StatedPack, cells: Cells, conventions: Conventions): StatedPack {
+  const cell = cells.pack_count;
   if (!cell || pack === 'unclear') return pack;
   const count = readAmount(cell, conventions.mark);
   if (!count || count.otherwise || count.value.lte(0) || count.value.gt(1e4)) return 'unclear';
   if (readBasis(count.suffix)?.kind === 'measure') return 'unclear';
   if (count.value.equals(1)) return pack && { ...pack, place: 'column' };
-  if (!pack) return read(`${count.value.toString()} piece`, 'column', conventions);
+  if (!pack) {
+    const unit = [cells.pack_unit, cells.order_unit].find(
+      (word) => readBasis(word)?.kind === 'measure',
+    );
+    return read(`${toDecimal(count.value)} ${unit ?? 'piece'}`, 'column', conventions);
+  }
   if (pack.counts[0]?.equals(count.value)) return { ...pack, place: 'column' };
   // With "Eggs 30 pcs", a count of 30 may say the same again.
   if (sameSize(wholeOf(pack), { qty: count.value, unit: 'piece' })) return 'unclear';
@@ -71,5 +78,5 @@ export function statedPack(item: Item, headers: Cells, conventions: Conventions)
         : [confidence?.description];
     if (isContested || scores.some((score = 1) => score < LEGIBLE)) return 'unclear';
   }
-  return withCount(pack, cells.pack_count, conventions);
+  return withCount(pack, cells, conventions);
 }

@@ -13,7 +13,7 @@ const NUMBERS = [
   `${TITLE}[\\s.-]*(?:\\(\\d+\\) )?${NUMBER_WORD}${VALUE}`,
   `\\b${NUMBER_WORD}\\.? ?(?:de |d.)?(?:la )?${TITLE}${VALUE}`,
   `${TITLE}${VALUE}`,
-  `^(?:number|nummer|n[uú]mero|num[eé]ro)${VALUE}`,
+  `^(?:#|number|nummer|n[uú]mero|num[eé]ro)${VALUE}`,
 ].map((source) => new RegExp(source, 'i'));
 const IS_DATE = /^(?:\d\d?([-/.])\d\d?\1\d{2,4}|\d{4}-\d\d-\d\d)$/;
 const CREDIT_TITLE = new RegExp(

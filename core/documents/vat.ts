@@ -4,7 +4,9 @@ import { fold } from '../text';
 import type { Amount } from './amounts';
 import { anyOf, squash } from './words';
 
-const TAX = anyOf('vat btw mwst ust mehrwertsteuer umsatzsteuer tva iva tax taxes gst');
+export const TAX = anyOf(
+  'vat btw mwst ust steuer mehrwertsteuer umsatzsteuer tva iva tax taxes gst',
+);
 const RATE = String.raw`(?:\d{1,4}%)?`;
 const INCLUDED = new RegExp(
   anyOf(`(?<!not|no|non|niet|nicht)(?:in[ck]l?(?:ude|udes|uding|usive|usief|usiveof|uyen|uyenel)?|enthalten|with|met|con)(?:der|die)?(?:ges|gesetzl|gesetzlichen?)?${RATE}${TAX}

@@ -61,10 +61,12 @@ async function isScan(page: PDFPageProxy, boxes: TextBox[]): Promise<boolean> {
   const hasPicture = [OPS.paintImageXObject, OPS.paintImageMaskXObject].some((op) =>
     fnArray.includes(op),
   );
-  const hidesText = fnArray.some(
-    (op, at) => op === OPS.setTextRenderingMode && argsArray[at][0] === INVISIBLE_TEXT,
-  );
-  return hasPicture && (hidesText || text.length < FEWEST_CHARACTERS);
+  let [isHidden, hiddenLead] = [false, 0];
+  fnArray.forEach((op, at) => {
+    if (op === OPS.setTextRenderingMode) isHidden = argsArray[at][0] === INVISIBLE_TEXT;
+    if (op === OPS.showText) hiddenLead += isHidden ? 1 : -1;
+  });
+  return hasPicture && (hiddenLead > 0 || text.length < FEWEST_CHARACTERS);
 }
 
 async function draw(page: PDFPageProxy): Promise<Buffer> {

@@ -1,15 +1,7 @@
 import { invalid } from '@brunoise/core/contract/errors';
-import { LIMITS } from '@brunoise/core/limits';
 import { readCsv } from './readCsv';
 import { readWorkbook } from './readWorkbook';
-import {
-  compareTables,
-  MOST_COLUMNS,
-  tooManyColumns,
-  tooManyRows,
-  type HeaderScore,
-  type Table,
-} from './table';
+import { MOST_COLUMNS, tooManyColumns, tooManyRows, type HeaderScore, type Table } from './table';
 
 export type { HeaderScore, Table, TableRow } from './table';
 
@@ -42,16 +34,4 @@ export function checkTables(tables: Table[], mostRows: number): void {
   if (rows.length > mostRows) throw tooManyRows(mostRows);
   const headers = tables.flatMap(({ header }) => header ?? []);
   if (rows.concat(headers).some(({ cells }) => cells.length > MOST_COLUMNS)) throw tooManyColumns();
-}
-
-/** The table in a CSV or an .xlsx: the delimiter or sheet under which a header scores best. */
-export async function readTable(
-  bytes: Buffer,
-  score: HeaderScore,
-  mostRows: number = LIMITS.priceListRows,
-): Promise<Table> {
-  const tables = await readTables(bytes, score, mostRows);
-  const table = tables.reduce((a, b) => (compareTables(a, b, score) > 0 ? b : a));
-  checkTables([table], mostRows);
-  return table;
 }

@@ -1,6 +1,6 @@
 import { invalid, Refusal, tooLarge } from '@brunoise/core/contract/errors';
 import { isAmbiguous } from '@brunoise/core/numbers/typed';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsx from 'read-excel-file/universal';
 import {
   MOST_COLUMNS,
@@ -41,17 +41,27 @@ function areaOf(xml: string): number {
 }
 
 /** fflate, which the reader uses too, unpacks no more than the sizes that the archive declares. */
-function checkSize(bytes: Buffer): void {
+function unpack(bytes: Buffer): [name: string, xml: string][] {
   let unpacked = 0;
   const parts = unzipSync(bytes, {
     filter({ name, originalSize }) {
       unpacked += originalSize;
       if (unpacked > MOST_UNPACKED_BYTES) throw tooBig();
-      return name.endsWith('.xml');
+      return /\.(?:xml|rels)$/.test(name);
     },
   });
-  const cells = Object.values(parts).reduce((sum, part) => sum + areaOf(strFromU8(part)), 0);
-  if (cells > MOST_CELLS) throw tooBig();
+  const texts = Object.entries(parts).map(([name, part]): [string, string] => [
+    name,
+    strFromU8(part),
+  ]);
+  if (texts.reduce((cells, [, xml]) => cells + areaOf(xml), 0) > MOST_CELLS) throw tooBig();
+  return texts;
+}
+
+/** The reader takes a failed formula for a blank cell, so its `#DIV/0!` is passed off as text. */
+function showingErrors(parts: [name: string, xml: string][]): Blob {
+  const edited = parts.map(([name, xml]) => [name, strToU8(xml.replaceAll(' t="e"', ' t="str"'))]);
+  return new Blob([zipSync(Object.fromEntries(edited), { level: 0 })]);
 }
 
 function cellText(value: unknown): string {
@@ -66,8 +76,7 @@ function cellText(value: unknown): string {
 export async function readWorkbook(bytes: Buffer, score: HeaderScore): Promise<Table[]> {
   let sheets;
   try {
-    checkSize(bytes);
-    sheets = await readXlsx(new Blob([new Uint8Array(bytes)]));
+    sheets = await readXlsx(showingErrors(unpack(bytes)));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw invalid('This workbook is damaged. Save it again as .xlsx or CSV.');

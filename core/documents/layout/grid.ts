@@ -55,6 +55,14 @@ function findBorder(left: Span, right: Span, rows: Line[]): number {
   return median(widest.map(({ x }) => x));
 }
 
+/** That of the least legible number. A slip in a word costs no money. */
+function confidenceOf(words: Word[]): number {
+  return Math.min(
+    1,
+    ...words.map(({ text, confidence = 1 }) => (/\d/.test(text) ? confidence : 1)),
+  );
+}
+
 /** Deals the words of each line into the columns under these titles. */
 export function toRows(titles: Title[], lines: Line[]): Row[] {
   const filled = lines.filter(isTableLine);
@@ -67,14 +75,16 @@ export function toRows(titles: Title[], lines: Line[]): Row[] {
 
   return lines.map((line, at) => {
     const cells = titles.map((): Word[] => []);
-    for (const word of line.words) cells[columnOf(word)]?.push(word);
+    // A wrapped name may reach further than those that set the borders.
+    const isWhole = !isTableLine(line);
+    for (const { words } of line.phrases) {
+      for (const word of words) cells[columnOf((isWhole && words[0]) || word)]?.push(word);
+    }
     const isRecognised = line.words[0]?.confidence !== undefined;
     return {
       cells: cells.map((words) => toPhrase(words).text),
       joins: joins[at],
-      confidence: isRecognised
-        ? cells.map((words) => Math.min(1, ...words.map(({ confidence = 1 }) => confidence)))
-        : undefined,
+      confidence: isRecognised ? cells.map(confidenceOf) : undefined,
     };
   });
 }

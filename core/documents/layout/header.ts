@@ -51,13 +51,14 @@ function splitPhrase(phrase: Phrase, rows: Line[]): Phrase[] {
     if (qualifies && isHeading([...run, word]) && word.runsOn) return false;
     const gap = { left: before.right - word.height / 2, right: word.left + word.height / 2 };
     const parted = rows.filter(({ words }) =>
-      words.some((first, at) => {
-        const next = words[at + 1];
-        if (!next || [first, next].some(({ text }) => /^[ %]$/.test(withoutCurrency(text))))
-          return false;
-        const between = { left: first.right, right: next.left };
-        return overlap(first, left) > 0 && overlap(next, right) > 0 && overlap(between, gap) > 0;
-      }),
+      words
+        .filter(({ text }) => /[^ %]/.test(withoutCurrency(text)))
+        .some((first, at, all) => {
+          const next = all[at + 1];
+          if (!next) return false;
+          const between = { left: first.right, right: next.left };
+          return overlap(first, left) > 0 && overlap(next, right) > 0 && overlap(between, gap) > 0;
+        }),
     );
     return parted.length * 2 > rows.length;
   }).map(toPhrase);
@@ -84,7 +85,7 @@ function extendsHeader(line: Line | undefined, beside: Line | undefined, main: L
   const isCategory =
     only &&
     !second &&
-    Math.abs(line.middle - beside.middle) > main.height * 0.9 &&
+    line.middle - beside.middle > main.height * 0.9 &&
     !headingOf(only.text) &&
     !only.text.startsWith('(') &&
     under(only).every(({ text }) => !/price|total|unit|discount|vat/.test(headingOf(text) ?? ''));

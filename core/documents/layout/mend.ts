@@ -22,6 +22,7 @@ function mendMoney(cell: string): string {
         /(\d) ?[.,:;]{1,2} ?(?=\d)/g,
         (all, digit: string) => digit + (all.includes(',') ? ',' : '.'),
       )
+      .replace(/[.,](?=\d{3}[.,]\d\d(?!\d))/, '')
       .replace(/^(\d+) (\d\d)$/, '$1.$2')
       .replace(/(?<=\d)[.,:']$/, '')
   );

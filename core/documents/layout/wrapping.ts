@@ -3,7 +3,7 @@ import { isTableLine } from './header';
 import { median, overlap, type Line, type Phrase } from './page';
 
 /** How strongly two lines hang together, by what shows it. */
-const BOND = { none: 0, cutShort: 1, midSentence: 2, tight: 4 };
+const BOND = { none: 0, cutShort: 1, midSentence: 2, tight: 4, overlapping: 5 };
 
 const shouts = (text: string): boolean => text === text.toUpperCase();
 
@@ -24,7 +24,8 @@ function runOn(upper: Phrase, lower: Phrase, borders: number[]): number {
 export function findJoins(lines: Line[], borders: number[]): Row['joins'][] {
   const priced = lines.map(isTableLine);
   const gaps = lines.map((line, at) => (lines[at + 1]?.middle ?? Infinity) - line.middle);
-  const pitch = median(gaps.filter((_, at) => priced[at] && priced[at + 1]));
+  const size = median(lines.map(({ height }) => height));
+  const pitch = Math.min(...gaps.filter((gap, at) => priced[at] && priced[at + 1] && gap > size));
 
   /** Between each line and the next. */
   const bonds = lines.map((line, at) => {
@@ -32,8 +33,9 @@ export function findJoins(lines: Line[], borders: number[]): Row['joins'][] {
     if (!next || gap > line.height * 2) return BOND.none;
     // Where every row is wrapped, the gaps around show how far apart rows are.
     const around = gaps.slice(Math.max(at - 2, 0), at + 3).filter(Number.isFinite);
-    const betweenRows = pitch || Math.min(Math.max(...around), line.height * 1.7);
-    if (gap < line.height * 0.8 || gap < betweenRows * 0.9) return BOND.tight;
+    const betweenRows = Math.min(pitch, Math.max(...around), line.height * 1.8);
+    if (gap < line.height * 0.8) return BOND.overlapping;
+    if (gap < betweenRows * 0.9) return BOND.tight;
     const stacked = line.phrases.flatMap((upper) =>
       next.phrases
         .filter((lower) => overlap(upper, lower) > 0)
