@@ -1,5 +1,5 @@
 import type { SheetAnswers } from '../contract/recipeSheets';
-import { toDecimal } from '../numbers/exact';
+import { exact, toDecimal, toRounded } from '../numbers/exact';
 import { detectDecimalMark, isAmbiguous, parseNumber, type DecimalMark } from '../numbers/typed';
 import { fold } from '../text';
 import { readQuantity } from '../units/quantity';
@@ -65,13 +65,11 @@ export class CellReader {
     return this.findings.problem(row, `The ${column} ${quote(row[column] ?? '')} is not a number.`);
   }
 
-  /** `12.50`, `€ 12,50`, `12,-`. */
+  /** `12.50`, `€ 12,50`, `12,-`. Cents keep their zeros, as they would in the editor. */
   money(row: SheetRow, column: Column): string | null | undefined {
-    return this.number(
-      row,
-      column,
-      row[column]?.replace(CURRENCY, '').replace(/[.,][-–]{1,2}$/, ''),
-    );
+    const text = row[column]?.replace(CURRENCY, '').replace(/[.,][-–]{1,2}$/, '');
+    const value = this.number(row, column, text);
+    return value && /[.,]\d\d$/.test(text ?? '') ? toRounded(exact(value), 2) : value;
   }
 
   percent(row: SheetRow, column: Column): string | null | undefined {

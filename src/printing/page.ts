@@ -34,6 +34,7 @@ const STYLES = `
   li { margin: 6pt 0; white-space: pre-line; }
   .facts { display: flex; flex-wrap: wrap; gap: 8pt 24pt; margin: 12pt 0; padding: 10pt 14pt; }
   .facts { border: 1px solid ${colors.ink}; border-radius: ${radius.card}px; }
+  .thirds { display: grid; grid-template-columns: repeat(3, 1fr); }
   dt { color: ${colors.muted}; font-size: 9pt; }
   dd { margin: 0; font-size: 14pt; }
   .figure { text-align: right; white-space: nowrap; }

@@ -56,7 +56,7 @@ function costFacts({ recipe, book, format }: Card): Markup {
       ),
     ],
   ];
-  return html`<dl class="facts">${facts}</dl>`;
+  return html`<dl class="facts thirds">${facts}</dl>`;
 }
 
 function lineRow(line: RecipeLine, { book, format, withCosts }: Card): Markup {
