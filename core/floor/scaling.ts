@@ -1,6 +1,6 @@
 import type { CookingLine, CookingRecipe } from '../contract/cooking';
 import { batchAmount } from '../costing/line';
-import { exact, type Exact } from '../numbers/exact';
+import type { Exact } from '../numbers/exact';
 import { STANDARD_UNITS, TRADE_UNITS } from '../units/standard';
 
 export interface ScaledLine extends Omit<CookingLine, 'qty'> {
