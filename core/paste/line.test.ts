@@ -57,6 +57,7 @@ test.each([
   ['2 onions 300 g', 'onions', 'several_quantities', ['2 piece', '300 g']],
   ['4 6 oz steaks', 'steaks', 'several_quantities', ['4 piece', '24 oz']],
   ['100 g butter, plus 20 g for the tin', 'butter', 'several_quantities', ['100 g']],
+  ['6 or more eggs', 'or more eggs', 'several_quantities', ['6 piece']],
   ['2 tomatoes per person', 'tomatoes', 'several_quantities', ['2 piece']],
 ])('%j is left to the chef', (text, name, kind, options) => {
   const line = readLine(text, null);

@@ -95,7 +95,7 @@ function readWords(text: string, mark: Mark): Reading | null {
   const { name, notes } = splitLabel(amount.rest);
   const second = readAfterName(name, mark);
   if (!second || second.bare) {
-    const further = notes.some((note) => FURTHER_AMOUNT.test(note));
+    const further = /^(?:or|to) /i.test(name) || notes.some((note) => FURTHER_AMOUNT.test(note));
     return { ...amount, doubt: amount.doubt ?? (further ? 'several_quantities' : null) };
   }
   return {

@@ -4,6 +4,7 @@ import type { ImportedRecipe, RecipeImport, SheetAnswers } from '../contract/rec
 import type { CostingSettings } from '../contract/settings';
 import { Book } from '../costing/book';
 import { CellReader, markOf } from './cells';
+import { changesNothing } from './changes';
 import { checkRecipe, checkSheetNesting } from './checks';
 import { warnOfLostUnits, warnOfUnknownUnits } from './conversions';
 import { createDrafter } from './drafts';
@@ -31,6 +32,8 @@ export interface Tools {
 export interface Plan {
   ingredients: (IngredientInput & { id: string })[];
   saves: (RecipeInput & { id: string; revision: number | null })[];
+  /** The ids that the preview's recipes will have. */
+  recipeIds: string[];
   preview: RecipeImport;
 }
 
@@ -59,13 +62,13 @@ export async function planImport(
   checkSheetNesting(recipes, kitchen.recipes, findings);
 
   const made = [...targets.made.values()];
-  const saves = recipes.flatMap(({ save }) => save ?? []);
+  const checked = recipes.flatMap(({ save }) => save ?? []);
   const book =
     findings.problems.length > 0
       ? null
       : new Book({
           ingredients: [...kitchen.ingredients, ...made],
-          recipes: [...untouched, ...saves],
+          recipes: [...untouched, ...checked],
         });
   const listed = await mapAll(
     recipes,
@@ -87,7 +90,10 @@ export async function planImport(
   const lookAlikes = [...known.ingredients, ...known.recipes.filter(({ type }) => type === 'sub')];
   return {
     ingredients: made.map((item) => ({ ...ingredientInput.parse(item), id: item.id })),
-    saves,
+    saves: recipes.flatMap(({ save, before }) =>
+      !save || (before && changesNothing(save, before)) ? [] : save,
+    ),
+    recipeIds: recipes.map(({ id }) => id),
     preview: {
       applied: false,
       recipes: listed,

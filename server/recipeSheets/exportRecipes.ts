@@ -9,7 +9,7 @@ import { sortByName } from '@brunoise/core/text';
 import type { Download } from '../http/handlers';
 import { findRecipes } from '../recipes/read';
 import { mapInSlices } from '../slices';
-import { spellDecimal, writeCsv, type Cell } from '../tables/writeCsv';
+import { csvFile, csvText, spellDecimal, type Cell } from '../tables/writeCsv';
 import type { Work } from '../work';
 import { liveIngredients, liveRecipeNames } from './book';
 import { TEMPLATE_COLUMNS } from './template';
@@ -101,9 +101,10 @@ export async function exportRecipes(work: Work, mark: DecimalMark): Promise<Down
   };
   const blocks = await mapInSlices(recipes, (recipe) => {
     const [first, ...others] = recipe.lines.map(lineCells);
-    return [{ ...first, ...ownCells(recipe, mark) }, ...others].map((cells) =>
+    const rows = [{ ...first, ...ownCells(recipe, mark) }, ...others].map((cells) =>
       COLUMNS.map((column) => (column === 'recipe' ? names.get(recipe.id) : cells[column]) ?? null),
     );
+    return csvText(rows, mark);
   });
-  return writeCsv('recipes.csv', [COLUMNS, ...blocks.flat()], mark);
+  return csvFile('recipes.csv', [csvText([COLUMNS], mark), ...blocks]);
 }

@@ -66,7 +66,7 @@ export async function importRecipes(
 ): Promise<RecipeImport> {
   const sheet = await openSheet(work, file_key);
   const tools = { newId: randomUUID, mapAll: mapInSlices };
-  const { ingredients, saves, preview } = await planImport(
+  const { ingredients, saves, recipeIds, preview } = await planImport(
     sheet,
     await kitchenFor(work, sheet),
     answers,
@@ -77,6 +77,6 @@ export async function importRecipes(
 
   await createIngredients(work, ingredients);
   await saveRecipes(work, saves);
-  const recipes = preview.recipes.map((recipe, at) => ({ ...recipe, id: saves[at]?.id ?? null }));
+  const recipes = preview.recipes.map((recipe, at) => ({ ...recipe, id: recipeIds[at] ?? null }));
   return { ...preview, recipes, applied: true };
 }

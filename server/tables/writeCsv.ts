@@ -13,24 +13,30 @@ export function spellDecimal(decimal: string, mark: DecimalMark): string {
   return decimal.replace('.', mark) + (decimal.at(-4) === '.' && isAmbiguous(decimal) ? '0' : '');
 }
 
-function spell(cell: Cell, mark: DecimalMark): string {
-  if (cell === null || typeof cell === 'string') return cell ?? '';
+function spell(cell: Cell, mark: DecimalMark): string | null {
+  if (cell === null || typeof cell === 'string') return cell;
   return spellDecimal(typeof cell === 'number' ? String(cell) : (cell.decimal ?? ''), mark);
 }
 
-/** A CSV file. Where the decimal mark is a comma, spreadsheets expect semicolons between cells. */
-export function writeCsv(
-  name: string,
-  rows: readonly (readonly Cell[])[],
-  mark: DecimalMark = '.',
-): Download {
-  const text = Papa.unparse(
+type Rows = readonly (readonly Cell[])[];
+
+/** Rows as CSV. Where the decimal mark is a comma, spreadsheets expect semicolons between cells. */
+export function csvText(rows: Rows, mark: DecimalMark): string {
+  return Papa.unparse(
     rows.map((row) => row.map((cell) => spell(cell, mark))),
     { delimiter: mark === ',' ? ';' : ',', escapeFormulae: LIKE_A_FORMULA },
   );
+}
+
+/** A file from pieces of `csvText`, for one too long to write without a pause. */
+export function csvFile(name: string, pieces: readonly string[]): Download {
   return {
     name,
     contentType: 'text/csv; charset=utf-8',
-    bytes: Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`),
+    bytes: Buffer.from(`${BYTE_ORDER_MARK}${pieces.join('\r\n')}\r\n`),
   };
+}
+
+export function writeCsv(name: string, rows: Rows, mark: DecimalMark = '.'): Download {
+  return csvFile(name, [csvText(rows, mark)]);
 }

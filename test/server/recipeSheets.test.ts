@@ -202,6 +202,18 @@ test('a circle or too deep a chain through saved recipes is reported by row', as
   ]);
 });
 
+test('a second import saves only what changed, and recosts what uses it', async () => {
+  const chef = await chefWith({ ingredients: [ingredient('Butter', '10')] });
+  const sheet = (grams) =>
+    `${HEADER}\nToast,dish,,1,4,Spread,1,batch\nSpread,sub,,,,Butter,${grams},g`;
+  await importFile(chef, sheet(100));
+  await importFile(chef, sheet(200));
+  expect(await listed(chef)).toMatchObject({
+    Spread: { revision: 2 },
+    Toast: { revision: 1, total_cost: '2', margin_pct: '50' },
+  });
+});
+
 test('the template imports as it is', async () => {
   const chef = await chefWith({});
   const { recipes, warnings } = await importFile(chef, await chef.getRecipeTemplate({}));
