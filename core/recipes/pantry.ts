@@ -1,3 +1,4 @@
+import { distinct } from '../collections';
 import type { Ingredient } from '../contract/ingredients';
 import type { RecipeRow } from '../contract/recipes';
 import { Book } from '../costing/book';
@@ -71,11 +72,11 @@ export class Pantry {
       const at = ` ${fold(name)}`.indexOf(start);
       return at < 0 ? 2 : Math.sign(at);
     };
-    return this.search(query)
+    const ranked = this.search(query)
       .slice(0, MOST_RANKED)
       .map((item) => ({ item, rank: rankOf(item) }))
       .sort((a, b) => a.rank - b.rank)
-      .slice(0, most)
       .map(({ item }) => item);
+    return distinct([this.ingredientNamed(query), ...ranked]).slice(0, most);
   }
 }

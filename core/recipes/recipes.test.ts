@@ -83,6 +83,7 @@ describe('a line being edited', () => {
 
   test('names that start with what is typed are suggested first', () => {
     expect(pantry.suggest('t', 9)[0].name).toBe('Truffle');
+    expect(pantry.suggest('truffles', 9)).toEqual([truffle]);
     expect(pantry.suggest('BUT', 9).map(({ name }) => name)).toEqual(['Butter', 'Peanut butter']);
   });
 });

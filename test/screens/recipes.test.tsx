@@ -1,5 +1,9 @@
+import { FIRST_SETTINGS } from '@brunoise/core/contract/settings';
+import { draftOf } from '@brunoise/core/recipes/draft';
+import { Pantry } from '@brunoise/core/recipes/pantry';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Unreachable } from '@/services/backend';
+import { keepDraft, useDraftStore } from '@/stores/drafts';
 import { createFakeBackend } from '../fake/backend';
 import { changeRecipe, dish, enterBook, ingredient, sub } from '../support/book';
 import { renderApp } from './renderApp';
@@ -88,4 +92,39 @@ test('the page asks for a size that is missing inside a sub-recipe', async () =>
   await type('What does one bunch weigh?', '60');
   await press('Save size');
   expect(await screen.findByText('52.0%')).toBeOnTheScreen();
+});
+
+describe('a draft from before a restart', () => {
+  async function reopen(meanwhile) {
+    const backend = createFakeBackend();
+    const { Toast } = await enterBook(backend, { recipes: [dish('Toast', [])] });
+    const path = `/recipes/${Toast.id}/edit`;
+    const steps = [{ text: 'Grill it', minutes: '3' }];
+    keepDraft(path, {
+      ...draftOf(Toast, FIRST_SETTINGS, new Pantry([], [])),
+      name: 'Rarebit',
+      steps,
+    });
+    await meanwhile(backend, Toast);
+    await renderApp(backend, path);
+    await screen.findByText('Grill it');
+  }
+
+  test('is refused if the recipe has changed since, and can be given up for the new one', async () => {
+    await reopen((backend, recipe) => changeRecipe(backend, recipe, { name: 'Melba toast' }));
+    await press('Save');
+    await screen.findByText(/changed by someone else/);
+    await press('Discard draft');
+    await press('Discard');
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Melba toast');
+    expect(screen.queryByText('Grill it')).toBeNull();
+    expect(useDraftStore.getState()).toEqual({});
+  });
+
+  test('is saved as a new recipe if its own was deleted', async () => {
+    await reopen((backend, params) => backend.deleteRecipe({ params }));
+    await press('Save');
+    expect(await screen.findByText('Rarebit saved')).toBeOnTheScreen();
+    expect(useDraftStore.getState()).toEqual({});
+  });
 });

@@ -1,7 +1,7 @@
 import { readLine } from '@brunoise/core/paste/line';
+import { nameKey } from '@brunoise/core/paste/names';
 import { matchedLine, tiedTo, writtenLine, type DraftLine } from '@brunoise/core/recipes/draftLine';
 import type { Item } from '@brunoise/core/recipes/pantry';
-import { fold } from '@brunoise/core/text';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ export function AddLine({ onAdd }: { onAdd(line: DraftLine): void }): ReactNode 
   const typed = readLine(entry, format.decimalMark);
   const written = writtenLine(typed);
   const suggested = typed.name ? pantry.suggest(typed.name, MOST_SUGGESTED) : [];
-  const exists = suggested.some(({ name }) => fold(name) === fold(typed.name));
+  const exists = suggested.some(({ name }) => nameKey(name) === nameKey(typed.name));
 
   const add = (line: DraftLine): void => {
     // A bare name is no doubt: its quantity is simply typed next.

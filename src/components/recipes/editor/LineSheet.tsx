@@ -1,7 +1,7 @@
 import { HUNDRED } from '@brunoise/core/numbers/exact';
 import type { LineState } from '@brunoise/core/recipes/draftLine';
 import { isIngredient } from '@brunoise/core/recipes/pantry';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
@@ -33,6 +33,8 @@ export function LineSheet({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { book } = usePantry();
+  // As it was on opening: a name being typed may pass through that of an existing ingredient.
+  const [isNew] = useState(!item && !line.ingredient_id && !line.sub_recipe_id);
   const hasTrim = item && isIngredient(item) && HUNDRED.gt(item.yield_pct);
   return (
     <Sheet
@@ -41,11 +43,11 @@ export function LineSheet({
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       {settled && <LineWorking line={settled} book={book} />}
-      {!line.ingredient_id && !line.sub_recipe_id && (
+      {isNew && (
         <TextField
           label={t('recipes.line.newName')}
           value={line.name}
-          onChange={(name) => onChange({ name })}
+          onChange={(name) => onChange({ name, candidates: [] })}
         />
       )}
       <TextField

@@ -10,8 +10,13 @@ import { useFormat } from '@/hooks/useFormat';
 import { useDraftForm } from './context';
 import { InView } from './EditorScroll';
 
+interface Props {
+  vatChosen: boolean;
+  autoFocus: boolean;
+}
+
 /** A dish's menu price, its VAT and its target. Until `vatChosen`, a price asks about VAT. */
-export function PriceSection({ vatChosen }: { vatChosen: boolean }): ReactNode {
+export function PriceSection({ vatChosen, autoFocus }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { control, getFieldState } = useDraftForm();
@@ -43,6 +48,7 @@ export function PriceSection({ vatChosen }: { vatChosen: boolean }): ReactNode {
             grow
             control={control}
             name="selling_price"
+            autoFocus={autoFocus}
             label={t('recipes.price.selling')}
             before={format.currencySymbol}
           />

@@ -73,11 +73,9 @@ function CopyEditor({ from }: { from: string }): ReactNode {
 
 export function NewRecipeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { from, paste } = useLocalSearchParams<{ from?: string; paste?: string }>();
+  const { from } = useLocalSearchParams<{ from?: string }>();
   if (from) return <CopyEditor from={from} />;
-  return (
-    <RecipeEditor title={t('recipes.editor.new')} path="/recipes/new" pasteFirst={Boolean(paste)} />
-  );
+  return <RecipeEditor title={t('recipes.editor.new')} path="/recipes/new" />;
 }
 
 export function EditRecipeScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import { Refusal } from '@brunoise/core/contract/errors';
 import { draftSchema, type RecipeDraft } from '@brunoise/core/recipes/draft';
 import type { Pantry } from '@brunoise/core/recipes/pantry';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -34,8 +34,6 @@ export interface EditorProps {
   path: string;
   /** The recipe that a save replaces. Without one, it makes a recipe. */
   id?: string;
-  /** Opens with the paste sheet. */
-  pasteFirst?: boolean;
 }
 
 interface Props extends EditorProps {
@@ -44,16 +42,10 @@ interface Props extends EditorProps {
   startFrom(): RecipeDraft;
 }
 
-export function RecipeForm({
-  title,
-  path,
-  id,
-  pasteFirst,
-  pantry,
-  vatChosen,
-  startFrom,
-}: Props): ReactNode {
+export function RecipeForm({ title, path, id, pantry, vatChosen, startFrom }: Props): ReactNode {
   const { t } = useTranslation();
+  // What the link that opened the editor came for: `paste` or `price`.
+  const { first } = useLocalSearchParams<{ first?: string }>();
   const [start] = useState(startFrom);
   const form = useZodForm(draftSchema(pantry), start);
   const keeper = useDraftKeeper(path, form, start);
@@ -61,7 +53,7 @@ export function RecipeForm({
   const upload = useUpload();
   const lines = useRef<LinesHandle>(null);
   const [sheet, setSheet] = useState<'paste' | 'discard' | null>(
-    pasteFirst && !keeper.restored ? 'paste' : null,
+    first === 'paste' && !keeper.restored ? 'paste' : null,
   );
   const parent = id ? `/recipes/${id}` : '/recipes';
 
@@ -124,7 +116,7 @@ export function RecipeForm({
               <OutputSection />
             </Column>
             <LinesSection ref={lines} />
-            <PriceSection vatChosen={vatChosen} />
+            <PriceSection vatChosen={vatChosen} autoFocus={first === 'price'} />
             <StepsSection />
             <PhotoSection upload={upload} />
             <ConversionsSection />

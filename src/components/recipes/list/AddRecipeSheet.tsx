@@ -19,7 +19,7 @@ export function AddRecipeSheet({ onClose }: { onClose(): void }): ReactNode {
         <Tile
           icon="clipboard-outline"
           label={t('recipes.paste.title')}
-          onPress={open('/recipes/new?paste=1')}
+          onPress={open('/recipes/new?first=paste')}
         />
         <Tile
           icon="grid-outline"

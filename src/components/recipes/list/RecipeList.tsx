@@ -1,6 +1,6 @@
 import type { RecipeRow, RecipeType } from '@brunoise/core/contract/recipes';
 import { inOrder, RECIPE_ORDERS, type RecipeOrder } from '@brunoise/core/recipes/order';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, NoMatch } from '@/components/ui/EmptyState';
@@ -59,7 +59,12 @@ interface Props {
   query: string;
 }
 
-export function RecipeList({ recipes, filter, order, query }: Props): ReactNode {
+export const RecipeList = memo(function RecipeList({
+  recipes,
+  filter,
+  order,
+  query,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const drafts = useDraftPaths();
@@ -106,7 +111,7 @@ export function RecipeList({ recipes, filter, order, query }: Props): ReactNode 
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: { paddingHorizontal: space.md },

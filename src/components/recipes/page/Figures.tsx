@@ -133,7 +133,7 @@ export function Figures({ recipe, cost }: { recipe: Recipe; cost: Cost }): React
         <Button
           kind="add"
           label={t('recipes.page.setPrice')}
-          onPress={() => router.push(`/recipes/${recipe.id}/edit`)}
+          onPress={() => router.push(`/recipes/${recipe.id}/edit?first=price`)}
         />
       )}
     </Card>

@@ -12,7 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { toast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/useFormat';
-import { useArchiveRecipe, useUpdateRecipe } from '@/hooks/useRecipes';
+import { useArchiveRecipe, useRestoreRecipe, useUpdateRecipe } from '@/hooks/useRecipes';
 import { ScaleSheet } from '../ScaleSheet';
 import { outputWords } from '../wording';
 
@@ -22,12 +22,19 @@ export function RecipeActions({ recipe }: { recipe: Recipe }): ReactNode {
   const format = useFormat();
   const [open, setOpen] = useState<'menu' | 'scale' | 'card' | null>(null);
   const archive = useArchiveRecipe();
+  const restore = useRestoreRecipe();
   const update = useUpdateRecipe();
   const params = { id: recipe.id };
 
   const close = (): void => {
     archive.reset();
     setOpen(null);
+  };
+  const archived = (): void => {
+    close();
+    toast.done(t('recipes.page.archived', { name: recipe.name }), () =>
+      restore.mutateAsync({ params }),
+    );
   };
   const duplicate = (): void => {
     close();
@@ -65,7 +72,7 @@ export function RecipeActions({ recipe }: { recipe: Recipe }): ReactNode {
               icon="archive-outline"
               title={t('recipes.page.archive')}
               chevron={false}
-              onPress={() => archive.mutate({ params }, { onSuccess: close })}
+              onPress={() => archive.mutate({ params }, { onSuccess: archived })}
             />
           </RowGroup>
           <Failure error={archive.error} />
