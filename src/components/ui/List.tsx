@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { colors, radius, space } from '@/theme/tokens';
 
@@ -13,6 +13,18 @@ interface Props<T> {
   onEndReached?(): void;
   /** The search or filter in force. The list returns to its top when this changes. */
   topKey?: string;
+}
+
+/** A browser reports a layout late, by when a search may have removed the row or reused its cell. */
+function Cell({ onLayout, index: _, ...view }: ViewProps & { index: number }): ReactNode {
+  const latest = useRef(onLayout);
+  useLayoutEffect(() => {
+    latest.current = onLayout;
+    return () => {
+      latest.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...view} onLayout={(event) => latest.current?.(event)} />;
 }
 
 /** A list of any length, drawn as one card of rows. It scrolls itself: use `<Screen fixed>`. */
@@ -33,6 +45,7 @@ export function List<T extends { id: string }>({
     <FlashList
       ref={list}
       data={items}
+      CellRendererComponent={Cell}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <View
