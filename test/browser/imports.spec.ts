@@ -48,7 +48,7 @@ test('acceptance 4: a price list sets the price, writes history and alerts', asy
   );
   await button(page, 'Apply 1 price').click();
   await button(page, 'See price alerts').click();
-  await expect(button(page, /^Butter/)).toContainText(/\+25%.*Toast/);
+  await expect(button(page, /^Butter/)).toContainText(/Toast.*\+25%/);
   expect(await ledger()).toMatchObject([
     { price_per_base: '0.015', source: 'pricelist', current: true },
     { price_per_base: '0.012' },
@@ -158,6 +158,6 @@ test('a photographed invoice goes from the library to an alert', async ({ page, 
   await button(page, 'Save').click();
   await button(page, 'Apply 1 price').click();
   await button(page, 'See price alerts').click();
-  await expect(button(page, /^Butter/)).toContainText(/\+11.4%.*Toast/);
+  await expect(button(page, /^Butter/)).toContainText(/Toast.*\+11.4%/);
   expect((await ledger())[0]).toMatchObject({ source: 'invoice', effective_on: '2024-12-14' });
 });

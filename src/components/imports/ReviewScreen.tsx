@@ -93,7 +93,7 @@ export function ReviewScreen({ document, header }: Props): ReactNode {
       <OfflineNotice />
       <List
         // Applying starts the list from its top, where the outcome is told.
-        key={tally.applied}
+        topKey={String(tally.applied)}
         items={lines.data ?? []}
         renderRow={(line) => (
           <LineRow line={line} closed={closed} onEdit={() => setEditing(line)} />
