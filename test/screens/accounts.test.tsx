@@ -80,7 +80,7 @@ test('without a location, a cook waits until they are given one', async () => {
   const { identity } = backend.tables;
   const taken = identity.locations.splice(0);
   await renderApp(backend);
-  await screen.findByText('You have no location yet');
+  await screen.findByText('No location yet');
   identity.locations = taken;
   expect(await reachToday()).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import type { StaffMember } from '@brunoise/core/contract/staff';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AskFirst } from '@/components/account/AskFirst';
+import { AskFirstButton } from '@/components/account/AskFirst';
 import { PasskeyList } from '@/components/account/PasskeyList';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
@@ -40,37 +40,22 @@ export function MemberAccess({ member }: { member: StaffMember }): ReactNode {
       hint={t('account.staff.signedInOn', { count: sessions })}
     >
       {sessions > 0 && (
-        <AskFirst
+        <AskFirstButton
+          kind="outline"
+          icon="log-out-outline"
           title={t('account.staff.signOutTitle', { name })}
           message={t('account.staff.signOutMessage')}
           confirmLabel={t('account.staff.signOut')}
           onConfirm={() => signOut.mutateAsync({ params: { id } })}
-        >
-          {(ask) => (
-            <Button
-              kind="outline"
-              icon="log-out-outline"
-              label={t('account.staff.signOut')}
-              onPress={ask}
-            />
-          )}
-        </AskFirst>
+        />
       )}
-      <AskFirst
+      <AskFirstButton
+        icon="person-remove-outline"
         title={t('account.staff.deactivateTitle', { name })}
         message={t('account.staff.deactivateMessage')}
         confirmLabel={t('account.staff.deactivate')}
         onConfirm={() => update.mutateAsync({ params: { id }, body: { active: false } })}
-      >
-        {(ask) => (
-          <Button
-            kind="danger"
-            icon="person-remove-outline"
-            label={t('account.staff.deactivate')}
-            onPress={ask}
-          />
-        )}
-      </AskFirst>
+      />
     </Section>
   );
 }

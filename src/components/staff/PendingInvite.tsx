@@ -1,7 +1,7 @@
 import type { StaffMember } from '@brunoise/core/contract/staff';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AskFirst } from '@/components/account/AskFirst';
+import { AskFirstButton } from '@/components/account/AskFirst';
 import { goBack } from '@/components/shell/places';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -39,21 +39,13 @@ export function PendingInvite({ member, state }: Props): ReactNode {
         busy={resend.isPending}
         onPress={() => resend.mutate({ params: { id } }, { onSuccess, onError: toast.failed })}
       />
-      <AskFirst
+      <AskFirstButton
+        icon="close-circle-outline"
         title={t('account.staff.withdrawTitle')}
         message={t('account.staff.withdrawMessage', { name })}
         confirmLabel={t('account.staff.withdraw')}
         onConfirm={() => withdraw.mutateAsync({ params: { id } }).then(() => goBack('/staff'))}
-      >
-        {(ask) => (
-          <Button
-            kind="danger"
-            icon="close-circle-outline"
-            label={t('account.staff.withdraw')}
-            onPress={ask}
-          />
-        )}
-      </AskFirst>
+      />
     </Column>
   );
 }

@@ -47,7 +47,7 @@ export const account = {
   pickLocation: {
     title: 'Where are you working?',
     lead: 'You can switch later, under Profile.',
-    none: 'You have no location yet',
+    none: 'No location yet',
     noneLead:
       'Ask a manager of {{organization}} to give you one. The app opens as soon as they have.',
   },
@@ -87,7 +87,7 @@ export const account = {
     deactivated: 'Deactivated',
     you: 'You',
     alone: 'It is just you so far',
-    aloneHint: 'Invite your chefs and cooks. Each gets an e-mail that sets up their phone.',
+    aloneHint: 'Invite your chefs and cooks. Each is mailed a link that sets up their phone.',
     noneDeactivated: 'Nobody is deactivated',
     noneDeactivatedHint: 'Those who leave are kept here, so that their records keep their names.',
     invite: 'Invite',
