@@ -101,8 +101,8 @@ export const MOST_TRIALS = 50;
 
 const trial = z.union(
   [
-    quantityInput.extend({ ingredient_id: id, price: amount }),
-    z.object({ ingredient_id: id, change_pct: trialPct }),
+    quantityInput.extend({ ingredient_id: id, price: amount }).strict(),
+    z.strictObject({ ingredient_id: id, change_pct: trialPct }),
   ],
   'Give a price with its qty and unit, or a change_pct',
 );

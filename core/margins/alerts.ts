@@ -1,6 +1,6 @@
 import type { HurtDish } from '../contract/alerts';
 import { exact, HUNDRED, isZero, toDecimal, type Exact } from '../numbers/exact';
-import type { Reach } from './reach';
+import type { CostedRecipe, Reach } from './reach';
 
 const NOTABLE_POINTS = exact(2);
 
@@ -41,28 +41,46 @@ export function atPrice(reach: Reach, ingredientId: string, actual: Exact, price
   return reach.at(reach.moved(new Map([[ingredientId, price.sub(actual)]])));
 }
 
+interface Hurt {
+  dish: HurtDish;
+  points: number;
+}
+
+function judge(recipe: CostedRecipe, before: Reach, after: Reach): Hurt[] {
+  const was = before.earningsOf(recipe);
+  const { margin, complete } = after.earningsOf(recipe);
+  if (!margin || !was.margin) return [];
+  if (!margin.belowTarget && margin.pct.add(NOTABLE_POINTS).gt(was.margin.pct)) return [];
+  const dish = {
+    recipe_id: recipe.id,
+    old_margin: toDecimal(was.margin.pct),
+    new_margin: toDecimal(margin.pct),
+    was_complete: was.complete,
+    complete,
+    below_target: margin.belowTarget,
+    newly_below: margin.belowTarget && !was.margin.belowTarget,
+  };
+  return [{ dish, points: Number(dish.old_margin) - Number(dish.new_margin) }];
+}
+
 /**
- * The dishes that use an ingredient and end below target or fell by 2 points or more. Those that
- * newly miss their target come first, and then the furthest fallen.
+ * Gives the dishes that use an ingredient and end below target or fell by 2 points or more. Those
+ * that newly miss their target come first, and then the furthest fallen. Each dish is judged once,
+ * however many of an import's ingredients it uses.
  */
-export function hurtDishes(ingredientId: string, before: Reach, after: Reach): HurtDish[] {
-  const hurt = after.dishesUsing(ingredientId).flatMap((recipe) => {
-    const was = before.earningsOf(recipe);
-    const { margin, complete } = after.earningsOf(recipe);
-    if (!margin || !was.margin) return [];
-    if (!margin.belowTarget && margin.pct.add(NOTABLE_POINTS).gt(was.margin.pct)) return [];
-    const dish = {
-      recipe_id: recipe.id,
-      old_margin: toDecimal(was.margin.pct),
-      new_margin: toDecimal(margin.pct),
-      was_complete: was.complete,
-      complete,
-      below_target: margin.belowTarget,
-      newly_below: margin.belowTarget && !was.margin.belowTarget,
-    };
-    return { dish, fall: Number(dish.old_margin) - Number(dish.new_margin) };
-  });
-  return hurt
-    .sort((a, b) => Number(b.dish.newly_below) - Number(a.dish.newly_below) || b.fall - a.fall)
-    .map(({ dish }) => dish);
+export function hurtBetween(before: Reach, after: Reach): (ingredientId: string) => HurtDish[] {
+  const judged = new Map<CostedRecipe, Hurt[]>();
+  const judgeOnce = (recipe: CostedRecipe): Hurt[] => {
+    const hurt = judged.get(recipe) ?? judge(recipe, before, after);
+    judged.set(recipe, hurt);
+    return hurt;
+  };
+  return (ingredientId) =>
+    after
+      .dishesUsing(ingredientId)
+      .flatMap(judgeOnce)
+      .sort(
+        (a, b) => Number(b.dish.newly_below) - Number(a.dish.newly_below) || b.points - a.points,
+      )
+      .map(({ dish }) => dish);
 }

@@ -26,7 +26,7 @@ export const PriceAlerts = table<AlertRecord>('price_alerts', {
   new_entry_id: column.uuid,
   change_pct: column.decimal,
   gradual: column.boolean,
-  affected: column.json,
+  affected: { type: 'json' },
   affected_count: column.integer,
   seen_by: ids,
   created_at: column.instant,

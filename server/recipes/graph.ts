@@ -1,4 +1,4 @@
-import { groupBy } from '@brunoise/core/collections';
+import { append, distinct, groupBy } from '@brunoise/core/collections';
 import type { RecipeLine } from '@brunoise/core/contract/recipes';
 import type { Line } from '@brunoise/core/costing/line';
 import { rows } from '../db/sql';
@@ -67,11 +67,17 @@ export async function linesLeadingTo(
   work: Work,
   ingredientIds: readonly string[],
 ): Promise<Map<string, Line[]>> {
-  const lines = await rows<Line & { recipe_id: string }>(
-    work.db,
-    `SELECT recipe_id, ingredient_id, sub_recipe_id, qty, unit, as_bought
-     FROM recipe_lines WHERE ingredient_id = ANY ($1) OR sub_recipe_id = ANY ($2)`,
-    [ingredientIds, await recipesAbove(work, { ingredientIds })],
-  );
-  return groupBy(lines, (line) => line.recipe_id);
+  const byRecipe = new Map<string, Line[]>();
+  let [column, ids] = ['ingredient_id', ingredientIds];
+  while (ids.length > 0) {
+    const lines = await rows<Line & { recipe_id: string }>(
+      work.db,
+      `SELECT recipe_id, ${column}, qty, unit, as_bought FROM recipe_lines WHERE ${column} = ANY ($1)`,
+      [ids],
+    );
+    column = 'sub_recipe_id';
+    ids = distinct(lines.map((line) => line.recipe_id)).filter((id) => !byRecipe.has(id));
+    for (const line of lines) append(byRecipe, line.recipe_id, line);
+  }
+  return byRecipe;
 }

@@ -19,14 +19,15 @@ const ROW_COLUMNS = `
 
 // LIMIT keeps each a look-up by key. After a bulk import the statistics are stale, and a plain
 // join is then planned as a loop over the whole table for every recipe.
-const COSTED_RECIPES = `
-  recipes r,
+const MONEY = `
   LATERAL (SELECT * FROM menu_terms WHERE recipe_id = r.id LIMIT 1) t,
   LATERAL (SELECT * FROM recipe_costs WHERE recipe_id = r.id LIMIT 1) c`;
 
 export async function listRecipes(work: Work, query: ArchivableQuery): Promise<Page<RecipeRow>> {
   const page = await listPage<Stored<RecipeRow>>(work.db, query, {
-    sql: `SELECT ${ROW_COLUMNS} FROM ${COSTED_RECIPES} WHERE r.org_id = $1 AND r.archived = $2`,
+    // Sorted first, so that only one page's costs are looked up.
+    sql: `SELECT ${ROW_COLUMNS}
+      FROM (SELECT * FROM recipes WHERE org_id = $1 AND archived = $2 ORDER BY name, id) r, ${MONEY}`,
     params: [work.orgId, query.archived],
     orderBy: ['name', 'id'],
   });
@@ -38,7 +39,7 @@ export async function findRecipes(work: Work, ids: readonly string[]): Promise<R
   const lines = await linesOf(work, ids);
   const found = await rows<Stored<Recipe>>(
     work.db,
-    `SELECT ${ROW_COLUMNS}, r.steps FROM ${COSTED_RECIPES} WHERE r.id = ANY ($1)`,
+    `SELECT ${ROW_COLUMNS}, r.steps FROM recipes r, ${MONEY} WHERE r.id = ANY ($1)`,
     [ids],
   );
   return mapInSlices(found, (stored) =>

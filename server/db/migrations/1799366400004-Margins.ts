@@ -21,7 +21,8 @@ export class Margins1799366400004 implements MigrationInterface {
         new_entry_id uuid NOT NULL UNIQUE,
         change_pct numeric,
         gradual boolean NOT NULL,
-        affected jsonb NOT NULL,
+        -- Only ever read whole, and far quicker to write than jsonb.
+        affected json NOT NULL,
         affected_count integer NOT NULL,
         seen_by uuid[] NOT NULL DEFAULT '{}',
         created_at timestamptz NOT NULL,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Ingredient } from '@brunoise/core/contract/ingredients';
-import { atPrice, hurtDishes } from '@brunoise/core/margins/alerts';
+import { atPrice, hurtBetween } from '@brunoise/core/margins/alerts';
 import { exact } from '@brunoise/core/numbers/exact';
 import type { Repricing } from '../../costing/reprice';
 import { mapInSlices } from '../../slices';
@@ -14,10 +14,11 @@ export async function raiseAlerts(
   entryIds: readonly string[],
   { before, after }: Repricing,
 ): Promise<void> {
+  const hurtByStep = hurtBetween(before, after);
   const alerts = await mapInSlices(await findRises(work, ingredients, entryIds), (rise) => {
     const { id, exact_price_per_base } = rise.ingredient;
     const atOldPrice = atPrice(before, id, exact(exact_price_per_base ?? 0), rise.from.perBase);
-    const affected = hurtDishes(id, atOldPrice, after);
+    const affected = rise.gradual ? hurtBetween(atOldPrice, after)(id) : hurtByStep(id);
     const newlyBelow = affected.filter((dish) => dish.newly_below).length;
     return { id: randomUUID(), created_at: work.now.toISOString(), rise, affected, newlyBelow };
   });

@@ -1,6 +1,6 @@
 import { distinct } from '@brunoise/core/collections';
 import type { Ingredient } from '@brunoise/core/contract/ingredients';
-import { atPrice, changePct, hurtDishes } from '@brunoise/core/margins/alerts';
+import { atPrice, changePct, hurtBetween } from '@brunoise/core/margins/alerts';
 import { exact, toDecimalOrNull } from '@brunoise/core/numbers/exact';
 import { Any } from 'typeorm';
 import { openReach } from '../../costing/open';
@@ -46,12 +46,9 @@ async function judgeAgain(work: Work, alerts: readonly Raised[]): Promise<void> 
     const { ingredient, from, to } = rise;
     const { id, created_at } = byEntry.get(to.id)!;
     const current = exact(ingredient.exact_price_per_base ?? 0);
-    const affected = hurtDishes(
-      ingredient.id,
-      atPrice(reach, ingredient.id, current, from.perBase),
-      atPrice(reach, ingredient.id, current, to.perBase),
-    );
-    return { id, created_at, rise, affected };
+    const before = atPrice(reach, ingredient.id, current, from.perBase);
+    const after = atPrice(reach, ingredient.id, current, to.perBase);
+    return { id, created_at, rise, affected: hurtBetween(before, after)(ingredient.id) };
   });
   await storeAlerts(work, restated);
 }

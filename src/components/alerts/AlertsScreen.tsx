@@ -78,6 +78,7 @@ export function AlertsScreen(): ReactNode {
       <Loaded query={alerts}>
         {({ pages }) => (
           <List
+            topKey={String(onlyUnseen)}
             items={pages.flatMap(({ items }) => items)}
             renderRow={(alert) => <AlertRow alert={alert} markNew={!onlyUnseen} />}
             empty={<NoAlerts onlyUnseen={onlyUnseen} />}

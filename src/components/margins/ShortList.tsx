@@ -28,7 +28,12 @@ function WholeList<T extends Named>({
   return (
     <>
       <SearchField value={query} onChange={setQuery} />
-      <List items={useSearch(items, query)} renderRow={renderRow} empty={<NoMatch />} />
+      <List
+        topKey={query}
+        items={useSearch(items, query)}
+        renderRow={renderRow}
+        empty={<NoMatch />}
+      />
     </>
   );
 }
