@@ -4,14 +4,14 @@ import { createIngredients } from '@brunoise/server/ingredients/save';
 import { listAlerts } from '@brunoise/server/margins/alerts/read';
 import { markSeen } from '@brunoise/server/margins/alerts/seen';
 import { recordPrices, type NewPrice } from '@brunoise/server/prices/ledger';
-import { saveRecipes } from '@brunoise/server/recipes/save';
+import { saveRecipes, type RecipeSave } from '@brunoise/server/recipes/save';
 import { createProduct } from '@brunoise/server/suppliers/products';
 import { createSupplier } from '@brunoise/server/suppliers/service';
 import type { Work } from '@brunoise/server/work';
 import bistro from './bistro.json' with { type: 'json' };
 import type { DemoKitchen } from './kitchen';
 import { resolveBook, type ResolvedBook } from './namedBook';
-import { DELIVERIES, PRICE_PATHS, STEADY_PATH, SUPPLIERS } from './suppliers';
+import { CUT_PORTION, DELIVERIES, PRICE_PATHS, STEADY_PATH, SUPPLIERS } from './suppliers';
 
 /** A product at today's price. */
 type Product = NewPrice & { name: string };
@@ -48,6 +48,18 @@ function pricesAt(delivery: number, products: readonly Product[]): NewPrice[] {
   });
 }
 
+function firstRecipes({ recipes, idOf }: ResolvedBook): RecipeSave[] {
+  return recipes.map((recipe) => {
+    if (recipe.name !== CUT_PORTION.recipe) return recipe;
+    const lines = recipe.lines.map((line) =>
+      line.ingredient_id === idOf(CUT_PORTION.ingredient)
+        ? { ...line, qty: CUT_PORTION.was }
+        : line,
+    );
+    return { ...recipe, lines };
+  });
+}
+
 async function readAlerts(kitchen: DemoKitchen, work: Work): Promise<void> {
   for (const member of [kitchen.members.chef, kitchen.members.manager]) {
     const reader = { ...work, member };
@@ -74,7 +86,11 @@ export async function seedBook(kitchen: DemoKitchen): Promise<ResolvedBook> {
     await kitchen.as('chef', kitchen.daysAgo(daysAgo), async (work) => {
       if (delivery === DELIVERIES.length - 1) await readAlerts(kitchen, work);
       await recordPrices(work, pricesAt(delivery, products));
-      if (delivery === 0) await saveRecipes(work, book.recipes);
+      if (delivery === 0) await saveRecipes(work, firstRecipes(book));
+      if (delivery === CUT_PORTION.delivery) {
+        const recipe = book.recipes.find(({ name }) => name === CUT_PORTION.recipe)!;
+        await saveRecipes(work, [{ ...recipe, revision: 1 }]);
+      }
     });
   }
   return book;

@@ -70,4 +70,12 @@ export const PRICE_PATHS: Record<string, number[]> = {
   'Vanilla pods': [100, 100, 100],
 };
 
-export const STEADY_PATH = [98, 98, 99, 99, 100, 100];
+export const STEADY_PATH = [100, 100, 100, 100, 100, 100];
+
+/** A portion that was larger, until the delivery at which its meat got dearer. */
+export const CUT_PORTION = {
+  recipe: 'Steak frites',
+  ingredient: 'Bavette',
+  was: '220',
+  delivery: 4,
+};

@@ -13,17 +13,22 @@ export function AlertsCard(): ReactNode {
   const alerts = useLatestUnseenAlerts();
   const isNewKitchen = useMenuSummary().data?.has_recipes === false;
   if (isNewKitchen && !alerts.data?.unseen_count) return null;
+  const card = {
+    icon: 'trending-up-outline',
+    title: t('shell.places.alerts'),
+    onPress: () => router.push('/alerts'),
+  } as const;
+  if (alerts.isPaused && !alerts.data)
+    return <TodayCard {...card} status={t('common.needsConnection')} />;
   return (
     <Loaded compact query={alerts}>
       {({ items, unseen_count: count }) => (
         <TodayCard
-          icon="trending-up-outline"
-          title={t('shell.places.alerts')}
+          {...card}
           status={
             count > 0 ? t('margins.alerts.unseenCount', { count }) : t('margins.alerts.nothingNew')
           }
           tone={count > 0 ? 'pending' : 'muted'}
-          onPress={() => router.push('/alerts')}
         >
           {items.map((alert) => (
             <AlertRow key={alert.id} alert={alert} />

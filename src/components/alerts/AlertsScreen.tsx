@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { TextTabs } from '@/components/ui/TextTabs';
 import { toast } from '@/components/ui/toast';
 import { useAlerts, useMarkAlertsSeen } from '@/hooks/useAlerts';
@@ -42,14 +43,9 @@ export function AlertsScreen(): ReactNode {
   const firstPage = alerts.data?.pages[0];
   const latest = firstPage?.unseen_count ? firstPage.items[0] : undefined;
 
-  const earlier = (
-    <Button
-      kind="quiet"
-      label={t('margins.alerts.earlier')}
-      busy={alerts.isFetchingNextPage}
-      onPress={alerts.fetchNextPage}
-    />
-  );
+  const loadEarlier = (): void => {
+    if (alerts.hasNextPage && !alerts.isFetching) void alerts.fetchNextPage();
+  };
   return (
     <Screen
       fixed
@@ -82,7 +78,8 @@ export function AlertsScreen(): ReactNode {
             items={pages.flatMap(({ items }) => items)}
             renderRow={(alert) => <AlertRow alert={alert} markNew={!onlyUnseen} />}
             empty={<NoAlerts onlyUnseen={onlyUnseen} />}
-            footer={alerts.hasNextPage ? earlier : undefined}
+            footer={alerts.isFetchingNextPage ? <Skeleton rows={1} /> : undefined}
+            onEndReached={loadEarlier}
           />
         )}
       </Loaded>

@@ -44,11 +44,6 @@ export function HurtDish({ dish, open, onToggle, onExplain }: Props): ReactNode 
   );
   return (
     <Disclosure {...{ summary, open, onToggle }}>
-      {failing && (
-        <View style={styles.fixes}>
-          <FixList key={recipe_id} recipeId={recipe_id} />
-        </View>
-      )}
       <Inline>
         <Button grow kind="quiet" label={t('margins.story.why')} onPress={onExplain} />
         <Button
@@ -58,6 +53,11 @@ export function HurtDish({ dish, open, onToggle, onExplain }: Props): ReactNode 
           onPress={() => router.push(`/recipes/${recipe_id}`)}
         />
       </Inline>
+      {failing && (
+        <View style={styles.fixes}>
+          <FixList key={recipe_id} recipeId={recipe_id} />
+        </View>
+      )}
     </Disclosure>
   );
 }

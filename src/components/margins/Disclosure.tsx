@@ -23,7 +23,7 @@ export function Disclosure({ summary, open, onToggle, children }: Props): ReactN
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
       </Touchable>
       {open && (
-        <Column gap="sm" style={styles.details}>
+        <Column gap="xs" style={styles.details}>
           {children}
         </Column>
       )}

@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/useFormat';
@@ -151,7 +150,7 @@ export function FixList({ recipeId }: { recipeId: string }): ReactNode {
       {({ revision, complete, menu_price, suppliers }) => (
         <Column>
           {menu_price && <MenuPriceFix fix={menu_price} {...{ recipeId, revision, stale }} />}
-          {!complete && <Notice tone="pending" message={t('margins.fixes.incomplete')} />}
+          {!complete && <Text tone="muted">{t('margins.fixes.incomplete')}</Text>}
           {suppliers.slice(0, shown).map((fix) => (
             <Column key={fix.price_id}>
               <Divider bold />

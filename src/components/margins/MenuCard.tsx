@@ -46,31 +46,28 @@ function FirstSteps(): ReactNode {
 /** The most pressing first. */
 const NEWS = ['below_target', 'incomplete', 'on_target'] as const;
 
-function MenuStanding({ dishes }: Pick<MenuSummary, 'dishes'>): ReactNode {
-  const { t } = useTranslation();
-  const news = NEWS.find((standing) => dishes[standing] > 0);
-  return (
-    <TodayCard
-      icon="stats-chart-outline"
-      title={t('shell.places.overview')}
-      status={
-        news
-          ? t(`margins.menu.news.${news}`, { count: dishes[news] })
-          : t('margins.menu.nonePriced')
-      }
-      tone={news && STANDING_LOOKS[news].tone}
-      onPress={() => router.push('/overview')}
-    />
-  );
-}
-
 /** On Today: how the menu stands against its targets, or the first step towards a menu. */
 export function MenuCard(): ReactNode {
+  const { t } = useTranslation();
+  const summary = useMenuSummary();
+  const card = {
+    icon: 'stats-chart-outline',
+    title: t('shell.places.overview'),
+    onPress: () => router.push('/overview'),
+  } as const;
+  if (summary.isPaused && !summary.data)
+    return <TodayCard {...card} status={t('common.needsConnection')} />;
+
+  const renderCard = ({ has_recipes, dishes }: MenuSummary): ReactNode => {
+    if (!has_recipes) return <FirstSteps />;
+    const news = NEWS.find((standing) => dishes[standing] > 0);
+    if (!news) return <TodayCard {...card} status={t('margins.menu.nonePriced')} />;
+    const status = t(`margins.menu.news.${news}`, { count: dishes[news] });
+    return <TodayCard {...card} status={status} tone={STANDING_LOOKS[news].tone} />;
+  };
   return (
-    <Loaded compact query={useMenuSummary()}>
-      {({ has_recipes, dishes }) =>
-        has_recipes ? <MenuStanding dishes={dishes} /> : <FirstSteps />
-      }
+    <Loaded compact query={summary}>
+      {renderCard}
     </Loaded>
   );
 }

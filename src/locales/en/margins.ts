@@ -23,7 +23,6 @@ export const margins = {
     markSeen: 'Mark as seen',
     markUnseen: 'Mark as new',
     markAllSeen: 'Mark all as seen',
-    earlier: 'Show earlier alerts',
     rose: 'On {{to}}',
     crept: 'It crept up in small steps, from {{from}} to {{to}}',
     hurts: 'Hurts {{names}}',
@@ -50,8 +49,8 @@ export const margins = {
     switch: 'Switch supplier',
     switchTo: 'Switch supplier: {{ingredient}} from {{supplier}}',
     switched: '{{ingredient}} now comes from {{supplier}}',
-    more_one: '{{count}} more cheaper price',
-    more_other: '{{count}} more cheaper prices',
+    more_one: 'Show {{count}} more saving',
+    more_other: 'Show {{count}} more savings',
     incomplete: 'A menu price can be suggested once every cost in this dish is known.',
   },
 
@@ -112,7 +111,7 @@ export const margins = {
     allComplete: 'Every recipe is fully costed.',
     gaps: {
       price: '{{name}} has no price',
-      conversion: '{{name}} cannot be costed by the {{unit}}',
+      conversion: '{{name}} needs a conversion ({{unit}})',
       lines: '{{name}} has no ingredients',
     },
     write: 'Write the recipe',
@@ -142,6 +141,6 @@ export const margins = {
     falls_other: '{{count}} dishes would fall below target',
     recovers_one: '{{count}} dish would be back on target',
     recovers_other: '{{count}} dishes would be back on target',
-    noneFalls: 'No dish that is on target would miss it',
+    noneFalls: 'No dish would newly miss its target',
   },
 } as const;
