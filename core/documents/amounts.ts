@@ -1,6 +1,7 @@
 import type { Exact } from '../numbers/exact';
 import { isAmbiguous, parseNumber, type DecimalMark } from '../numbers/typed';
 import { withoutCurrency } from './currency';
+import { remembered } from './remembered';
 
 /** A cell that holds a figure, taken apart: `€ 1.250,50 /kg`. */
 export interface Figure {
@@ -26,7 +27,7 @@ const FIGURE =
 const SUFFIX =
   /^(?:[%*]|(?:\/|per |pro |je |par |por |le |la |el |p\/)? ?(?:10{2,3} ?)?\p{L}[\p{L}.()²]{0,14}(?: \p{L}\.?)?)?$/iu;
 
-export function splitFigure(cell: string): Figure | null {
+export const splitFigure = remembered((cell: string): Figure | null => {
   if (cell.length > LONGEST_CELL || !/\d/.test(cell)) return null;
   const bare = withoutCurrency(cell.replace(/(\d)€(\d\d)$/, '$1,$2'))
     .replace(/^'|[.,][-–]{1,2}(?!\d)/g, '')
@@ -36,7 +37,7 @@ export function splitFigure(cell: string): Figure | null {
   const [, bracket, sign, digits, credit, suffix = ''] = FIGURE.exec(bare) ?? [];
   if (!digits || !SUFFIX.test(suffix)) return null;
   return { digits, negative: Boolean(bracket ?? credit ?? (sign && sign !== '+')), suffix };
-}
+});
 
 /** Whether a cell holds a number and no more. */
 export function isBareNumber(cell: string): boolean {
@@ -50,7 +51,7 @@ export function isMoney(text: string): boolean {
 }
 
 /** Where no mark settles `1,250`, its value is the smaller reading. */
-export function readAmount(cell: string, mark: DecimalMark | null): Amount | null {
+export const readAmount = remembered((cell: string, mark: DecimalMark | null): Amount | null => {
   const figure = splitFigure(cell);
   if (!figure) return null;
   const { digits, negative, suffix } = figure;
@@ -68,4 +69,4 @@ export function readAmount(cell: string, mark: DecimalMark | null): Amount | nul
     places: /[.,](\d+)$/.exec(digits)?.[1]?.length ?? 0,
     suffix,
   };
-}
+});

@@ -77,9 +77,11 @@ export function explainTotal(
     // The supplier may hold the price to more places, or round it after the discount. On a photo,
     // that much slack would hide a misread last digit.
     const rounding = exact(`1/${2 * 10 ** Math.min(Math.max(price.places, 2), 6)}`);
+    const isExact = isPhoto && !discount && multiplier.d === 1n;
     const slack = isPhoto && !discount ? ZERO : multiplier.abs().mul(rounding);
     for (const [at, total] of netTotals.entries()) {
-      const fits = (pct: Exact): boolean => agree(afterDiscount(gross, pct), total.abs(), slack);
+      const fits = (pct: Exact): boolean =>
+        agree(afterDiscount(gross, pct), total.abs(), isExact ? CENT.div(-2) : slack);
       const discountPct = meaningsOf(discount, each, gross).find(fits);
       if (discountPct) return { charged, multiplier, discountPct, addsVat: at > 0 };
     }

@@ -3,6 +3,7 @@ import { fold } from '../text';
 import { unitFromWord } from '../units/quantity';
 import type { Size } from './pack';
 import { containerOf, type Container } from './packWords';
+import { remembered } from './remembered';
 import { anyOf } from './words';
 
 /** What a price is said to be for: a measure, a container, or "each", which may be either. */
@@ -30,14 +31,14 @@ function basisOfWord(word: string): Basis | null {
 }
 
 /** Reads a unit that stands alone: `kg`, `per stuk`, `Liter(s)`, `Colis`. Null for a blank. */
-export function readBasis(text: string): Basis | null {
+export const readBasis = remembered((text: string): Basis | null => {
   const word = fold(text).replace(/\(\w{1,2}\)|\./g, '');
   if (!/[a-z]/.test(word)) return null;
   return basisOfWord(word) ?? basisOfWord(word.replace(LEADING_PER, '')) ?? { kind: 'unknown' };
-}
+});
 
 /** The measure that a longer text prices by: `Price per kg`, `€/100 g`, `Kiloprijs`. */
-export function findPricedMeasure(text: string): Size | null {
+export const findPricedMeasure = remembered((text: string): Size | null => {
   const folded = fold(text);
   for (const { 1: count, 2: word = '', index } of folded.matchAll(PER_MEASURE)) {
     const unit = measureOf(word);
@@ -48,4 +49,4 @@ export function findPricedMeasure(text: string): Size | null {
   const [, before, after] = MEASURE_PRICE.exec(folded) ?? [];
   const unit = measureOf(before ?? after ?? '');
   return unit ? { qty: ONE, unit } : null;
-}
+});

@@ -1,4 +1,5 @@
 import { fold } from '../text';
+import { unitFromWord } from '../units/quantity';
 import { isBareNumber, isMoney, splitFigure } from './amounts';
 import { findPricedMeasure, readBasis } from './basis';
 import type { DocumentKind, Section } from './documentText';
@@ -26,7 +27,8 @@ function mostly(column: Column | undefined, holds: (cell: string) => boolean): b
 const isFigure = (cell: string): boolean => splitFigure(cell) !== null;
 const isCode = (cell: string): boolean => /^\S*\d\S*$/.test(cell.slice(0, 40));
 const isWords = (cell: string): boolean => /\p{L}{3}/u.test(cell);
-const isUnit = (cell: string): boolean => /^(?:measure|each)$/.test(readBasis(cell)?.kind ?? '');
+const isUnit = (cell: string): boolean =>
+  unitFromWord(cell) !== null || /^(?:measure|each)$/.test(readBasis(cell)?.kind ?? '');
 
 /** "No." may only number the rows. */
 function numbersRows({ header, cells }: Column): boolean {
@@ -93,7 +95,10 @@ function castPack(cast: Cast, unit: Column | undefined, isList: boolean): void {
   if (cast.pack_size && mostly(cast.pack, hasNoDigit)) move('pack', 'order_unit');
   if (isList && (!cast.pack || mostly(cast.pack, isBareNumber))) move('weight', 'pack_size');
 
-  const hasUnits = mostly(cast.pack_unit ?? unit, isUnit);
+  if (mostly(cast.pack_count, (cell) => !isBareNumber(cell)) && !cast.pack_size)
+    move('pack_count', 'pack');
+
+  const hasUnits = (cast.pack_unit ?? unit)?.cells.some(isUnit) ?? false;
   // "Loose" or "bag" tells no more than a unit beside it does.
   if (unit && cast.pack?.cells.every(hasNoDigit)) cast.pack = undefined;
   if (mostly(cast.pack, isBareNumber)) {
@@ -115,9 +120,11 @@ function castPack(cast: Cast, unit: Column | undefined, isList: boolean): void {
 
 /** A list that counts the items in a case may price either, unless its words or custom tell. */
 function leavesBasisOpen({ price, item_price, order_unit, pack, pack_count }: Cast): boolean {
-  if (!price || item_price || order_unit) return false;
-  if (isCasePrice(price.header) || findPricedMeasure(price.header)) return false;
+  if (!price || item_price || findPricedMeasure(price.header)) return false;
   const counts = pack_count?.cells.some((cell) => cell !== '1') ?? false;
+  // A plain "Quantity" may as well be what is in stock or on order.
+  if (counts && pack_count?.heading === 'quantity') return true;
+  if (order_unit || isCasePrice(price.header)) return false;
   if (isItemPrice(price.header)) {
     return counts || (pack?.cells.some((cell) => /\d ?[x×*/] ?\d/i.test(cell)) ?? false);
   }

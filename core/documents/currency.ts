@@ -24,6 +24,8 @@ const MEANINGS = new Map<string, string[]>([
 const NAMES = `${CODES.replaceAll(' ', '|')}|euros?|kr(?=\\.? ?\\d+[.,]\\d)|(?<=[.,]\\d\\d ?)kr|zł|kč`;
 const SIGN = new RegExp(`(?<!\\p{L})(?:(?:US|[CAR])\\$|(?:${NAMES})(?!\\p{L}))|[€£$¥₹]`, 'giu');
 
+const EURO_IN_NAME = /(?<!\d ?|\b[ie]n )\beuro[ -](?=\p{L})/giu;
+
 export function withoutCurrency(text: string): string {
   return text.replace(SIGN, ' ');
 }
@@ -43,7 +45,10 @@ function common([first = [], ...others]: string[][]): string[] {
  * narrows a `$`. Null where the prices are in several currencies.
  */
 export function findCurrencies(atPrices: string[], around: string[]): string[] | null {
-  const [near, far] = [meaningsIn(atPrices), meaningsIn(around)];
+  const [near, far] = [
+    meaningsIn(atPrices),
+    meaningsIn(around.map((text) => text.replace(EURO_IN_NAME, ''))),
+  ];
   const agreed = common([...near, ...far]);
   if (agreed.length > 0) return agreed;
   if (near.length === 0) return distinct(far.flat());

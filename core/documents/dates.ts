@@ -32,7 +32,7 @@ const LABELS = [
   /(?:)/,
 ];
 const OTHER_DATE =
-  /(?:due|until|through|\bto|expir|deliver|ship|order|print|verval|lever|bestel|\btot|t\/m|\bvoor|fallig|liefer|\bbis|zahlbar|echeance|livraison|commande|jusqu|\bau|vencim|entrega|pedido|hasta|pay)\D{0,22}$/;
+  /(?:due|before|tht|mhd|dlc|until|through|\bto|expir|deliver|ship|order|print|verval|lever|bestel|\btot|t\/m|\bvoor|fallig|liefer|\bbis|zahlbar|echeance|livraison|commande|jusqu|\bau|vencim|entrega|pedido|hasta|pay)\D{0,22}$/;
 /** Only English is written with the month first. */
 const NOT_ENGLISH = /factu|rechnung|prijs|preis|prix|precio|datum|fecha/;
 

@@ -28,3 +28,21 @@ export type DocumentKind = 'invoice' | 'pricelist';
 export function rowText(cells: readonly string[]): string {
   return cells.filter(Boolean).join(' ');
 }
+
+const LONGEST_CELL = 400;
+
+/** Cuts a text short, leaving no half of a character behind. */
+export function clip(text: string, longest: number): string {
+  return text.length > longest ? text.slice(0, longest).replace(/\p{Cs}/gu, '') : text;
+}
+
+/** One line of text, without invisible characters or wide forms of digits and letters. */
+export function tidy(cell: string): string {
+  const text = clip(cell, LONGEST_CELL);
+  if (!/[^!-~ à-ÿ€£]| {2}/.test(text)) return text.trim();
+  return text
+    .replace(/[\p{Cf}\p{Cs}]/gu, '')
+    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}

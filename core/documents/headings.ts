@@ -1,6 +1,7 @@
 import { distinct } from '../collections';
 import type { ColumnRole } from './reading';
 import { TAX } from './vat';
+import { remembered } from './remembered';
 import { anyOf, editDistance, squash } from './words';
 
 /** `article` and `unit` depend on what stands under them. `other` is known, and of no use. */
@@ -113,13 +114,13 @@ const RULES: [Heading, RegExp][] = [
   ['article', whole(ARTICLE)],
 ];
 
-export function headingOf(text: string): Heading | null {
+export const headingOf = remembered((text: string): Heading | null => {
   if (text.length > LONGEST_HEADING) return null;
   const squashed = squash(text);
   const heading = RULES.find(([, rule]) => rule.test(squashed))?.[0];
   const bare = text.replace(/\(.*\)/, '');
   return heading ?? (bare === text ? null : headingOf(bare));
-}
+});
 
 /** How much a row looks like the header of a table of products: 0 for not at all. */
 export function scoreHeader(cells: readonly string[]): number {

@@ -3,7 +3,7 @@ import { isMoney, readAmount } from './amounts';
 import { afterDiscount, readDiscount, rowDiscount, type Discount } from './arithmetic';
 import { readCharge, type Charge } from './charge';
 import type { Conventions } from './conventions';
-import { rowText } from './documentText';
+import { clip, rowText } from './documentText';
 import type { Cells, Item } from './items';
 import type { Size } from './pack';
 import { fitsItemPrice, pricedSize } from './pricedSize';
@@ -123,19 +123,20 @@ export function readLine(item: Item, headers: Cells, conventions: Conventions): 
     total_disagrees: charge.disagrees,
     unconfirmed_photo:
       item.confidence !== null && !charge.disagrees && !isConfirmed(setting, charge),
-    ambiguous_number: isSplit || Boolean(charge.price?.otherwise),
+    ambiguous_number:
+      isSplit || (charge.price ? charge.price.otherwise !== null : /[1-9]/.test(cells.price)),
     unknown_vat: vat === 'unknown',
     unclear_discount: discount.unclear,
   };
   return {
-    raw_text: item.text.slice(0, 500),
-    supplier_code: cells.code.replace(/^'|^="(.*)"$/, '$1').slice(0, 60) || null,
-    description: (cells.description || cells.code).slice(0, 200),
+    raw_text: clip(item.text, 500),
+    supplier_code: clip(cells.code.replace(/^'|^="(.*)"$/, '$1'), 60) || null,
+    description: clip(cells.description || cells.code || item.text, 200),
     qty: toDecimalOrNull(charge.quantity),
     unit_price: toDecimalOrNull(charge.price?.value),
     pack_qty: toDecimalOrNull(size?.qty),
     pack_unit: size?.unit ?? null,
-    pack_text: rowText(PACK_ROLES.map((role) => cells[role])).slice(0, 200) || null,
+    pack_text: clip(rowText(PACK_ROLES.map((role) => cells[role])), 200) || null,
     discount_pct: isZero(discount.pct) ? null : toDecimalOrNull(discount.pct),
     included_vat_pct: vat === 'unknown' ? null : toDecimalOrNull(vat),
     total: toDecimalOrNull(charge.total),

@@ -5,6 +5,7 @@ import { readQuantity, unitFromWord } from '../units/quantity';
 import { STANDARD_UNITS } from '../units/standard';
 import { normalizePack, UNCLEAR, type PackPlace } from './packNotation';
 import { CONTAINER, containerOf } from './packWords';
+import { remembered } from './remembered';
 import { anyOf } from './words';
 
 export interface Size {
@@ -46,6 +47,12 @@ const APPROXIMATE = new RegExp(
 );
 /** Past these, two numbers have run together: `410LB` was `4/10 LB`. */
 const LARGEST: Record<string, number> = { lb: 100, oz: 200, gal: 10, qt: 40, kg: 999, l: 999 };
+/** A chef calls 40 x 250 g ten kilos. */
+const LARGER_UNITS: Record<string, { unit: string; holds: number }> = {
+  g: { unit: 'kg', holds: 1000 },
+  ml: { unit: 'l', holds: 1000 },
+  cl: { unit: 'l', holds: 100 },
+};
 const KITCHEN_UNITS = ['tsp', 'tbsp', 'cup', 'batch'];
 
 export function product(factors: readonly Exact[]): Exact {
@@ -53,7 +60,11 @@ export function product(factors: readonly Exact[]): Exact {
 }
 
 export function wholeOf({ counts, item }: Pick<Pack, 'counts' | 'item'>): Size {
-  return { qty: product(counts).mul(item.qty), unit: item.unit };
+  const whole = { qty: product(counts).mul(item.qty), unit: item.unit };
+  const larger = counts.length > 0 ? LARGER_UNITS[item.unit] : undefined;
+  return larger && whole.qty.gte(larger.holds)
+    ? { qty: whole.qty.div(larger.holds), unit: larger.unit }
+    : whole;
 }
 
 /** In g, ml or pieces. */
@@ -136,26 +147,24 @@ function combine(mentions: Mention[]): Omit<Pack, 'approximate'> | null {
 }
 
 /** The pack that a text states: null where it states none, and never a guess. */
-export function readPack(
-  text: string,
-  place: PackPlace,
-  mark: DecimalMark | null,
-): Pack | 'unclear' | null {
-  if (!/[\d¼-¾]/.test(text)) return null;
-  if (text.length > LONGEST_TEXT) return 'unclear';
-  const normal = normalizePack(text, place);
-  const mentions = normal.includes(UNCLEAR) ? null : findMentions(normal, mark);
-  if (mentions?.length === 0) return place === 'column' ? 'unclear' : null;
-  const pack = mentions && combine(mentions);
-  if (!pack) return 'unclear';
-  const { qty } = wholeOf(pack);
-  if (pack.item.qty.gt(LARGEST[pack.item.unit] ?? 1e6) || qty.gt(1e7) || qty.lt('0.001')) {
-    return 'unclear';
-  }
-  const folded = fold(text);
-  return {
-    ...pack,
-    itemName: pack.itemName ?? nameOf(NAMED_ITEM.exec(folded)?.[1]),
-    approximate: APPROXIMATE.test(folded),
-  };
-}
+export const readPack = remembered(
+  (text: string, place: PackPlace, mark: DecimalMark | null): Pack | 'unclear' | null => {
+    if (!/[\d¼-¾]/.test(text)) return null;
+    if (text.length > LONGEST_TEXT) return 'unclear';
+    const normal = normalizePack(text, place);
+    const mentions = normal.includes(UNCLEAR) ? null : findMentions(normal, mark);
+    if (mentions?.length === 0) return place === 'column' ? 'unclear' : null;
+    const pack = mentions && combine(mentions);
+    if (!pack) return 'unclear';
+    const { qty } = wholeOf(pack);
+    if (pack.item.qty.gt(LARGEST[pack.item.unit] ?? 1e6) || qty.gt(1e7) || qty.lt('0.001')) {
+      return 'unclear';
+    }
+    const folded = fold(text);
+    return {
+      ...pack,
+      itemName: pack.itemName ?? nameOf(NAMED_ITEM.exec(folded)?.[1]),
+      approximate: APPROXIMATE.test(folded),
+    };
+  },
+);

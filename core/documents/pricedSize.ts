@@ -42,6 +42,7 @@ function orderBasis({ item: { cells }, headers, conventions }: Pricing): Basis |
   if (/^(?:n|no|false)$/i.test(cells.order_unit) || isBareNumber(cells.order_unit)) return null;
   const sized = readPack(cells.order_unit, 'column', conventions.packMark);
   if (!sized || sized === 'unclear') return readBasis(cells.order_unit);
+  if (sized.approximate || sized.offersBoth) return null;
   return sameSize(wholeOf(sized), ONE_PIECE) ? { kind: 'each' } : asMeasure(wholeOf(sized));
 }
 

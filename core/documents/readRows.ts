@@ -4,7 +4,7 @@ import { takeColumns } from './columns';
 import { findConventions, type Conventions } from './conventions';
 import { findCurrencies } from './currency';
 import { findDates } from './dates';
-import { rowText, type DocumentKind, type DocumentText, type Section } from './documentText';
+import { rowText, tidy, type DocumentKind, type DocumentText, type Section } from './documentText';
 import { gatherItems } from './gatherItems';
 import { byRole } from './items';
 import { readLine } from './line';
@@ -19,18 +19,9 @@ export interface ReadOptions {
   columns?: ColumnChoice[];
 }
 
-const LONGEST_CELL = 400;
 /** How many lines of text are looked at, from each end, for what they say about the document. */
 const NOTES_READ = 80;
 const CURRENCY_HEADING = /^(?:currency|curr|ccy|valuta|wahrung|devise|moneda)$/;
-
-function tidy(cell: string): string {
-  return cell
-    .slice(0, LONGEST_CELL)
-    .replace(/[\p{Cf}\p{Cs}\p{Extended_Pictographic}\u{10000}-\u{10FFFF}]/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-}
 
 /** Sections under the same header are one table, whose columns are taken once. */
 function toTables(sections: readonly Section[]): Section[] {

@@ -1,4 +1,5 @@
 import { fold } from '../text';
+import { remembered } from './remembered';
 
 /** A pattern for any of these words, which are set apart by white space. */
 export function anyOf(words: string): string {
@@ -6,9 +7,9 @@ export function anyOf(words: string): string {
 }
 
 /** Folded, without spaces or punctuation, which suppliers vary and photos lose. */
-export function squash(text: string): string {
+export const squash = remembered((text: string): string => {
   return fold(text).replace(/[^a-z0-9%#€£$]/g, '');
-}
+});
 
 /** How many letters must be added, dropped or changed to turn one word into another. */
 export function editDistance(from: string, to: string): number {

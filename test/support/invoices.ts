@@ -148,7 +148,7 @@ const LANGUAGES = [
 ];
 
 const PACKS = [
-  ['20x250g', '5000 g'],
+  ['20x250g', '5 kg'],
   ['12 x 1 L', '12 l'],
   ['5 kg', '5 kg'],
   ['6 x 0.75 L', '4.5 l'],

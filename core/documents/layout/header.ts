@@ -102,7 +102,9 @@ function headerAt(lines: Line[], at: number, floor: number): Header | null {
   while (start > Math.max(floor, at - REACH) && extendsHeader(lines[start - 1], lines[start], main))
     start -= 1;
   while (end <= at + REACH && extendsHeader(lines[end], lines[end - 1], main)) end += 1;
-  const rows = lines.slice(end, end + ROWS_LOOKED_AT).filter(isTableLine);
+  const rows = lines
+    .slice(end, end + ROWS_LOOKED_AT)
+    .filter((line) => isTableLine(line) && line.phrases.length >= main.phrases.length - 1);
   const phrases = lines.slice(start, end).flatMap((line) => line.phrases);
   const titles = stack(phrases.flatMap((phrase) => splitPhrase(phrase, rows)));
   const texts = titles.map(({ text }) => text);

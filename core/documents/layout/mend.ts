@@ -2,10 +2,10 @@ import type { Section } from '../documentText';
 import { headingOf, partHeadings, type Heading } from '../headings';
 import type { TextBox } from './page';
 
-const LOOKALIKES: Record<string, string> = { O: '0', o: '0', I: '1', l: '1' };
+const LOOKALIKES: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5', B: '8' };
 
 function asDigits(text: string): string {
-  return text.replace(/[OoIl]/g, (letter) => LOOKALIKES[letter] ?? letter);
+  return text.replace(/[A-Z]/gi, (letter) => LOOKALIKES[letter] ?? letter);
 }
 
 export function mendBox(box: TextBox): TextBox {
@@ -42,7 +42,7 @@ function mendPack(cell: string): string {
 function mendCode(cell: string, column: string[]): string {
   const code = cell.replace(/^\W+|\W+$/g, '');
   const peers = column.filter(({ length }) => length === code.length);
-  return code.replace(/[OoIl]/g, (letter, at: number) =>
+  return code.replace(/[A-Z]/gi, (letter, at: number) =>
     peers.filter((peer) => /\d/.test(peer.charAt(at))).length > peers.length * 0.6
       ? asDigits(letter)
       : letter,
