@@ -70,5 +70,6 @@ export function takesInBulk(
   );
   return (line) =>
     line.reasons.every((reason) => ABOUT_THE_MATCH.includes(reason)) &&
-    (line.confidence >= SURE || claims.get(line.matched_ingredient_id)?.length === 1);
+    (line.confidence >= SURE ||
+      !claims.get(line.matched_ingredient_id)?.some((other) => other.id !== line.id));
 }

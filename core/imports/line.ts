@@ -74,16 +74,11 @@ export interface Facts {
   products: ReadonlyMap<string | null, KnownProduct>;
 }
 
-export function toReviewLine(
-  { pack_text, ...read }: ReadLine,
-  id: string,
-  position: number,
-): ReviewLine {
+export function toReviewLine(read: ReadLine, id: string, position: number): ReviewLine {
   return {
-    ...read,
     id,
     position,
-    printed_pack: { qty: read.pack_qty, unit: read.pack_unit, text: pack_text },
+    printed_pack: { qty: read.pack_qty, unit: read.pack_unit, text: read.pack_text },
     pack_by_hand: false,
     matched_ingredient_id: null,
     matched_by_hand: false,
@@ -95,6 +90,7 @@ export function toReviewLine(
     reasons: [],
     gives_way: false,
     price_entry_id: null,
+    ...read,
   };
 }
 

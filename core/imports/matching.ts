@@ -131,3 +131,17 @@ export function matched<T extends ReviewLine>(
       }),
   };
 }
+
+/**
+ * A line whose product may have become known since its review. It does not make that product's
+ * ingredient a second time, and waits if it was about to price another one unasked.
+ */
+export function relinked<T extends ReviewLine>(line: T, product: KnownProduct | undefined): T {
+  const linked = { ...line, product_id: product?.id ?? null };
+  if (!product || product.id === line.product_id) return linked;
+  const known = { ...linked, matched_ingredient_id: product.ingredient_id, confidence: 1 };
+  if (line.choice === 'new') return { ...known, choice: null };
+  const stands =
+    line.choice || line.matched_by_hand || line.matched_ingredient_id === product.ingredient_id;
+  return stands ? linked : { ...known, choice: 'pending' };
+}

@@ -21,6 +21,7 @@ import { changeDocument, getImport, lockDocument, notNow } from './documents';
 import type { DocumentRecord, LineRecord } from './entities';
 import { factsFor, ingredientNames } from './facts';
 import { findLines, saveLines, triageLines } from './lines';
+import { relinkLines, rematchWaitingImports } from './rematch';
 
 async function checkHeading(work: Work, document: DocumentRecord): Promise<void> {
   if ((await getImport(work, document.id)).duplicate_of) {
@@ -89,15 +90,18 @@ export async function applyImport(work: Work, id: string): Promise<void> {
   const stored = await findLines(work, id, `stage IN ('accepted', 'applied') OR confidence >= $2`, [
     SURE,
   ]);
-  const facts = await factsFor(work, document, stored);
-  const reviewed = (await triageLines(stored, facts)).filter(({ stage }) => stage === 'accepted');
+  const lines = await relinkLines(work, document, stored);
+  const facts = await factsFor(work, document, lines);
+  const reviewed = (await triageLines(lines, facts)).filter(({ stage }) => stage === 'accepted');
   const passes = (line: LineRecord): line is LineRecord & WholeLine => stageOf(line) === 'accepted';
   const heldBack = reviewed.filter((line) => !passes(line));
 
   const placed = await makeIngredients(work, reviewed.filter(passes));
   const applied = await enterPrices(work, document, placed, facts);
   await saveLines(work, id, [...applied, ...heldBack], stored);
-  if (applied.length > 0) await changeDocument(work, document, { status: 'applied' });
+  if (applied.length === 0) return;
+  await changeDocument(work, document, { status: 'applied' });
+  await rematchWaitingImports(work, document.supplier_id);
 }
 
 export async function undoImport(work: Work, id: string): Promise<void> {

@@ -70,15 +70,15 @@ async function storeReading(
   if (fault) return fail(work, document, fault);
 
   const lines = await mapInSlices(reading.lines.entries(), ([position, line]): LineRecord => ({
-    ...toReviewLine(line, randomUUID(), position),
     org_id: work.orgId,
     document_id: document.id,
-    exclusion: reading.credit_note ? 'credit_note' : line.exclusion,
     search_text: fold(`${line.supplier_code ?? ''} ${line.description}`),
     stage: 'pending',
     rank: 0,
     effect: null,
     taught: false,
+    ...toReviewLine(line, randomUUID(), position),
+    exclusion: reading.credit_note ? 'credit_note' : line.exclusion,
   }));
   await saveLines(work, document.id, await matchLines(work, document, lines), []);
   return rememberColumns(work, document);

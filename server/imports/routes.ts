@@ -12,6 +12,7 @@ import {
 } from './intake';
 import { listLines } from './lines';
 import { readImport } from './reading';
+import { rematchImport } from './rematch';
 import { decideLines, updateImport, updateLine } from './review';
 
 export const importRoutes: Handlers<typeof importCalls> = {
@@ -47,4 +48,4 @@ export const importRoutes: Handlers<typeof importCalls> = {
   },
 };
 
-export const importJobs: Job<unknown>[] = [readImport, clearImportFiles];
+export const importJobs: Job<unknown>[] = [readImport, rematchImport, clearImportFiles];

@@ -144,6 +144,15 @@ describe('applying', () => {
     expect(await priceOf('Butter')).toBe('0.01166375');
   });
 
+  test('included VAT is asked for, and taken off without rounding', async () => {
+    const { chef, read, apply, patch, book } = await open();
+    const list = await read('Code;Description;Pack;Price incl. VAT\n0071;Butter;1 kg;14.00');
+    await refused(patch(list.lines[0], { decision: 'accept' }), 422);
+    await chef.updateImport({ params: list, body: { included_vat_pct: '9' } });
+    await apply(list);
+    expect((await chef.getIngredient({ params: book.Butter })).exact_price_per_base).toBe('7/545');
+  });
+
   test('no line is applied twice, and pending lines are finished later', async () => {
     const { read, apply, patch, ledger, priceOf } = await open();
     const list = await read(priceList('0071;Butter;1 kg;15.00', 'X;OLIVE OIL;6 x 0.75 l;45.00'));
@@ -209,6 +218,24 @@ describe('applying', () => {
     expect(await chef.deleteIngredient({ params: book.Flour })).toMatchObject({ archived: false });
     expect((await apply(list)).status).toBe('ready');
     expect(verdicts(await linesOf(chef, list))).toEqual(['pending big_move', 'pending no_match']);
+  });
+
+  test('documents that were read together learn from each other', async () => {
+    const { chef, read, apply, patch, book, dairy, priceOf } = await open('Flour', 'Rice');
+    const first = await read(priceList('F;T55;1 kg;1.00', 'S;Salt;1 kg;0.50'));
+    const second = await read(
+      priceList('F;T55;1 kg;1.10', 'R;Arborio;1 kg;3.00', 'S;Salt;1 kg;0.60'),
+    );
+    for (const line of [first.lines[1], ...second.lines.slice(1)]) {
+      await patch(line, { decision: 'new' });
+    }
+    await patch(first.lines[0], { matched_ingredient_id: book.Flour.id });
+    await apply(first);
+    await server.jobsDone();
+    await stock(chef, dairy, book.Rice, 'R');
+    await apply(second);
+    expect([await priceOf('Flour'), await priceOf('Rice')]).toEqual(['0.0011', '0.003']);
+    expect(await priceOf('Salt')).toBe('0.0006');
   });
 
   test('an unsettled date is asked, and an older invoice only adds history', async () => {

@@ -10,10 +10,10 @@ export const invoice = (letterhead, ...rows) =>
 
 /** Polls an import, as the app does, until it has been read or has failed. */
 export async function untilRead(client, { id }) {
-  for (;;) {
+  for (let wait = 20; ; wait = Math.min(wait + 10, 100)) {
     const document = await client.getImport({ params: { id } });
     if (document.status !== 'processing') return document;
-    await setTimeout(25);
+    await setTimeout(wait);
   }
 }
 

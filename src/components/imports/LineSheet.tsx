@@ -31,10 +31,12 @@ interface Props {
 
 const figures = lineFields.omit({ matched_ingredient_id: true, new_name: true });
 const values = lineFields.extend({ decision: z.enum(['accept', 'new']) });
-/** The name is out of view, and does not count, unless the ingredient is new. */
+/** Of the ingredient and the new name, only the one in view counts. */
 const schema = z.preprocess(
   (typed: z.input<typeof values>) =>
-    typed.decision === 'new' ? typed : { ...typed, new_name: null },
+    typed.decision === 'new'
+      ? { ...typed, matched_ingredient_id: null }
+      : { ...typed, new_name: null },
   values,
 );
 
