@@ -85,7 +85,7 @@ test('the demo menu shows its margins, and the working behind them', async ({ pa
   await expectAccessible(page);
 
   await field(page, 'Search').fill('steak');
-  await expect(button(page, /^Steak/).first()).toContainText(/Steak frites.*€6\.20.*72\.4%/);
+  await expect(button(page, /^Steak frites/)).toContainText(/€6\.20.*72\.4%/);
   await button(page, 'Sort').click();
   await button(page, /^Margin/).click();
   await expect(button(page, /^Steak/).first()).toContainText('Steak tartare');

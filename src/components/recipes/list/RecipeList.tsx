@@ -103,7 +103,9 @@ export const RecipeList = memo(function RecipeList({
         </Inline>
       )}
       <List
-        topKey={`${filter} ${order} ${query}`}
+        // Reused rows would keep their old order for the Tab key and for screen readers.
+        key={`${filter} ${order}`}
+        topKey={query}
         items={shown}
         header={hasDrafts ? <DraftRows paths={drafts} /> : undefined}
         renderRow={(recipe) => <RecipeListRow recipe={recipe} />}
