@@ -110,7 +110,9 @@ test("a recipe costs what its shopping list costs, and a price's shift is what r
   fc.assert(
     fc.property(books, amount, (contents, newPrice) => {
       const book = new Book(contents);
-      const shifts = book.shift(new Map([['i0', exact(newPrice).sub(book.priceOf('i0') ?? 0)]]));
+      const shifts = new Map(
+        book.shift(new Map([['i0', exact(newPrice).sub(book.priceOf('i0') ?? 0)]])),
+      );
       const [first, ...others] = contents.ingredients;
       const repriced = new Book({
         ...contents,

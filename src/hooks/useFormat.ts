@@ -5,9 +5,10 @@ import {
   type Figure,
   type NumberFormats,
 } from '@brunoise/core/numbers/format';
-import { TRADE_UNITS, type BaseUnit } from '@brunoise/core/units/standard';
+import { isNamedUnit, TRADE_UNITS, type BaseUnit } from '@brunoise/core/units/standard';
 import dayjs from 'dayjs';
 import { getLocales } from 'expo-localization';
+import { plural } from 'pluralize';
 import { i18n } from '@/locales/i18n';
 import { useSessionStore } from '@/stores/session';
 
@@ -32,7 +33,9 @@ function createFormats(currency: string): Formats {
   const numbers = createNumberFormats(getLocales()[0].languageTag.replace(/@.*/, ''), currency);
   const unit = (name: string, qty: Figure = ONE): string => {
     const worded = WORDED_UNITS.find((known) => known === name);
-    return worded ? i18n.t(`common.units.${worded}`, { count: ONE.lt(qty) ? 2 : 1 }) : name;
+    const count = ONE.lt(qty) ? 2 : 1;
+    if (worded) return i18n.t(`common.units.${worded}`, { count });
+    return count > 1 && isNamedUnit(name) ? plural(name) : name;
   };
   const quantity = (qty: Figure, name: string): string =>
     `${numbers.number(qty)} ${unit(name, qty)}`;
