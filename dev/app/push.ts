@@ -3,16 +3,18 @@ import type { PushService, ReceivedNotice } from '@/services/push';
 /** A `PushService` that needs no permission: a fake token, and notices from timers in the app. */
 export function createTimerPush(): PushService {
   const handlers = new Set<(notice: ReceivedNotice) => void>();
-  let timers: ReturnType<typeof setTimeout>[] = [];
+  const timers = new Map<string, ReturnType<typeof setTimeout>>();
 
   const schedule: PushService['schedule'] = async (notices) => {
-    timers.forEach((timer) => clearTimeout(timer));
-    timers = notices.map(({ at, title, body, path }) =>
-      setTimeout(
-        () => handlers.forEach((handler) => handler({ title, body, path, tapped: false })),
-        at - Date.now(),
-      ),
-    );
+    for (const [id, timer] of timers) {
+      if (notices.some((notice) => notice.id === id)) continue;
+      clearTimeout(timer);
+      timers.delete(id);
+    }
+    for (const { id, at, ...notice } of notices) {
+      const emit = (): void => handlers.forEach((handler) => handler({ ...notice, tapped: false }));
+      if (!timers.has(id) && at > Date.now()) timers.set(id, setTimeout(emit, at - Date.now()));
+    }
   };
 
   return {

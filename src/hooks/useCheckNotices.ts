@@ -1,5 +1,4 @@
 import { groupBy } from '@brunoise/core/collections';
-import { isOpen } from '@brunoise/core/schedule/status';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
@@ -11,7 +10,8 @@ import { useServices } from './useServices';
 
 /** Checks that are due together share a notice, whose id changes when its words do. */
 function noticesFor({ checks, clock }: Checks): TimedNotice[] {
-  const coming = checks.filter((check) => isOpen(check) && Date.parse(check.due_at) > Date.now());
+  // Until it is overdue, so that a notice which the device delivers late is not taken back.
+  const coming = checks.filter(({ status }) => status === 'due');
   return [...groupBy(coming, ({ due_at }) => due_at)].map(([dueAt, due]) => {
     const body = due.map(({ name }) => name).join(', ');
     const title = i18n.t('haccp.notice', { count: due.length, time: clock.time(dueAt) });

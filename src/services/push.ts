@@ -21,7 +21,7 @@ export interface PushService {
   onReceive(handler: (notice: ReceivedNotice) => void): () => void;
   /** Gives up the token, and takes back every notice. */
   unregister(): Promise<void>;
-  /** Sets the due-task notices, soonest first, in place of those set before. */
+  /** Replaces the due-task notices, soonest first. One whose time has passed is not set anew. */
   schedule(notices: readonly TimedNotice[]): Promise<void>;
 }
 
