@@ -123,7 +123,7 @@ function leavesBasisOpen({ price, item_price, order_unit, pack, pack_count }: Ca
   if (!price || item_price || findPricedMeasure(price.header)) return false;
   const counts = pack_count?.cells.some((cell) => cell !== '1') ?? false;
   // A plain "Quantity" may as well be what is in stock or on order.
-  if (counts && pack_count?.heading === 'quantity') return true;
+  if (counts && pack_count?.heading === 'quantity' && !/case/i.test(pack_count.header)) return true;
   if (order_unit || isCasePrice(price.header)) return false;
   if (isItemPrice(price.header)) {
     return counts || (pack?.cells.some((cell) => /\d ?[x×*/] ?\d/i.test(cell)) ?? false);

@@ -1,4 +1,4 @@
-import { findPricedMeasure } from './basis';
+import { findPricedMeasure, readBasis } from './basis';
 import { rowText, type Row } from './documentText';
 import { FIGURES, has, isCoded, isPriced, toItem, type Item } from './items';
 import type { Size } from './pack';
@@ -84,7 +84,9 @@ export function gatherItems(
       [current, opening] = [[], isNew ? [item] : [...opening, item]];
     } else {
       notes.push(item.text);
-      if (kind === 'text') categoryMeasure = findPricedMeasure(item.text);
+      // A bare "per kg" is the tail of one product, and no heading over the next ones.
+      if (kind === 'text' && readBasis(item.text)?.kind !== 'measure')
+        categoryMeasure = findPricedMeasure(item.text);
       afterSum ||= kind === 'sum';
       [current, opening] = [[], []];
     }

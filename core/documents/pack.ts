@@ -107,6 +107,9 @@ function findMentions(text: string, mark: DecimalMark | null): Mention[] | null 
     const times = next === 'x' || /(?:^|[^a-z])x ?$/.test(before);
     if (!(unit ?? holder ?? counted) && !times && found.factors.length === 1) continue;
 
+    // `caja 30 dna` counts something that is not known here.
+    if (holder && !unit && next && !counted && !times && next.length < 5) return null;
+
     const factors = found.factors.flatMap((factor) => readFactor(factor, unit, mark) ?? []);
     if (factors.length < found.factors.length || KITCHEN_UNITS.includes(unit ?? '')) return null;
     if (isDozen) factors.push(exact(12).mul(factors.pop() ?? ONE));

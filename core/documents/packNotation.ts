@@ -1,6 +1,6 @@
 import { fold } from '../text';
 import { unitFromWord } from '../units/quantity';
-import { CONTAINER } from './packWords';
+import { containerOf } from './packWords';
 import { anyOf } from './words';
 
 /** Stands in for a notation that has no one meaning. */
@@ -25,12 +25,16 @@ const RESPELLINGS: [RegExp, string][] = [
   [pattern(`${START}${N} ?(?:%|°)`), ';'],
   [pattern(`${START}${N}(?: ?[x/-] ?${N}){0,2} ?(?:"|${anyOf('mm cm m mtr inch mu')}${END})`), ';'],
   [/[a-wyz]\d+ ?x ?\d/g, UNCLEAR],
+  [
+    /\b(?:type?|tipo|calibre|size|maat) \d+(?= [a-z]{3}| \d)(?! (?:kilo|gram|lit|ltr|gal|lbs|doz))/g,
+    ';',
+  ],
   // A can's trade number is no measure of what it holds.
   [/(?:\d ?[/x] ?|^)(?:#|no ?) ?\d+|# ?(?:10|5|300|303)\b/g, UNCLEAR],
   [/(\d) ?#/g, '$1 lb'],
   [/(\d) ?fl\.? ?oz/g, '$1 floz'],
   [
-    pattern(`(\\d) ?${anyOf('dozen doz dz dzn dozijn dutzend dtz douzaines? docenas?')}${END}`),
+    pattern(`(\\d) ?${anyOf('dozen doz dz dzn dozijn dutzend dtz douzaines? docenas? doc')}${END}`),
     '$1 dozen',
   ],
   [
@@ -49,7 +53,12 @@ const COUNT_OF_SIZE = pattern(`${START}(\\d+) ?([a-z]+)\\.? (?:(${OF}) ?)?(?=${N
 const SIZE_TIMES_COUNT = pattern(
   `${START}((?:${N} ?x ?){0,2}${N}) ?([a-z]+?)\\.?[ (]{0,2}x ?(\\d+)(?![\\d.,]\\d|\\d)(?: ?([a-z]+))?`,
 );
-const IS_CONTAINER = new RegExp(`^${CONTAINER}$`);
+
+/** "6 bottles 75 cl" counts bottles, but the number in "Flour 405 sack 25 kg" counts nothing. */
+function isCountedContainer(word: string): boolean {
+  const name = containerOf(word)?.name;
+  return name !== undefined && (name !== word || /^(?:pk|pack|btl|fl)$|en$/.test(word));
+}
 
 function isMeasure(word: string): boolean {
   return ![null, 'piece'].includes(unitFromWord(word));
@@ -75,7 +84,7 @@ export function normalizePack(text: string, place: PackPlace): string {
       unslash(count, size, word, place),
     )
     .replace(COUNT_OF_SIZE, (all, count: string, what: string, of: string, unit: string) => {
-      const counted = IS_CONTAINER.test(what) || (of && unitFromWord(what) === 'piece');
+      const counted = isCountedContainer(what) || (of && unitFromWord(what) === 'piece');
       return counted && isMeasure(unit) ? `${count}x` : all;
     })
     .replace(SIZE_TIMES_COUNT, (all, size: string, unit: string, count: string, next = '') =>

@@ -1,4 +1,5 @@
 import { exact, ONE, type Exact } from '../numbers/exact';
+import { fold } from '../text';
 import { STANDARD_UNITS } from '../units/standard';
 import { isBareNumber, splitFigure } from './amounts';
 import { agree, type Charged } from './arithmetic';
@@ -25,6 +26,8 @@ export interface Pricing {
 }
 
 const ONE_PIECE: Size = { qty: ONE, unit: 'piece' };
+/** A name may end in its unit: "Lemons, each". */
+const CLOSING_UNIT = /(?<![\d¼-¾] ?|[a-z/])(kg|lb|each|piece|stuk|stuck|ud)\W*$/;
 const IMPERIAL_LITRES: Record<string, string> = {
   pt: '0.56826125',
   qt: '1.1365225',
@@ -60,11 +63,7 @@ function findBasis(pricing: Pricing): Basis | null {
     readBasis(suffixOf(cells.quantity).replace(/^x$/i, '')) ??
     inPack ??
     asMeasure(findPricedMeasure(cells.description)) ??
-    readBasis(
-      /\b(?:per (?:stuk|piece)|each|la pi[eè]ce)\W*$/i
-        .exec(cells.description)?.[0]
-        .replace(/\W+$/, '') ?? '',
-    )
+    readBasis(CLOSING_UNIT.exec(fold(cells.description))?.[1] ?? '')
   );
 }
 

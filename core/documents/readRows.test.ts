@@ -98,6 +98,10 @@ describe('a pack', () => {
     ['Gouda 48+ 500g', '500 g'],
     ['7UP 24x33cl', '7.92 l'],
     ['Parsley', '?'],
+    ['Mehl Type 405 Sack 25 kg', '25 kg'],
+    ['Mehl 405 Sack 25 kg', '?'],
+    ['Huevos caja 30 doc', '360 piece'],
+    ['Citron jaune pièce', '1 piece'],
   ])('in "%s" is %s', (name, size) => {
     expect(first(['name|price', `${name}|9.50`])).toBe(`9.5 for ${size}`);
   });

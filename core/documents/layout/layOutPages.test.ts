@@ -102,3 +102,22 @@ it('lays out any boxes, or refuses them', () => {
     ),
   );
 });
+
+it('joins a word that a PDF breaks at a ligature', () => {
+  const box = (text, left, middle) => ({
+    text,
+    left,
+    right: left + text.length * 5,
+    middle,
+    height: 10,
+  });
+  const boxes = [
+    box('Item', 0, 0),
+    box('Price', 200, 0),
+    box('Rinder', 0, 14),
+    box('fi', 30, 14),
+    box('let', 40, 14),
+    box('3,12', 200, 14),
+  ];
+  expect(layOutPages([boxes]).sections[0].rows[0].cells).toEqual(['Rinderfilet', '3,12']);
+});

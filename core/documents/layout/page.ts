@@ -87,13 +87,19 @@ export function splitWhere<T>(
 }
 
 function toLine(boxes: TextBox[]): Line {
-  const words = boxes
+  const placed = boxes
     .sort((a, b) => a.left - b.left)
     // Bold is sometimes faked by printing twice.
     .filter((box, at) => {
       const before = boxes[at - 1];
       return box.text !== before?.text || box.left - before.left > box.height / 5;
-    })
+    });
+  // A PDF may break a word at a ligature or a change of font.
+  const words = splitWhere(
+    placed,
+    (a, b) => a.confidence !== undefined || Math.abs(b.left - a.right) > a.height / 10,
+  )
+    .map((run) => run.reduce((a, b) => ({ ...a, text: a.text + b.text, right: b.right })))
     .flatMap(toWords);
   return {
     middle: median(boxes.map(({ middle }) => middle)),
