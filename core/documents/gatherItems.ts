@@ -27,7 +27,9 @@ function join(first: Item, second: Item): Item {
 function completes(above: Item, item: Item): boolean {
   const { code, description } = item.cells;
   return (
-    (isPriced(item) || has(item, 'total')) &&
+    (isPriced(item) ||
+      has(item, 'total') ||
+      (has(item, 'quantity') && item.text === item.cells.quantity)) &&
     FIGURES.every((role) => !has(item, role) || !above.cells[role]) &&
     !(description && (code || isPriced(above) || has(above, 'total'))) &&
     !namedExclusion(description)

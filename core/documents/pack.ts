@@ -53,6 +53,7 @@ const LARGER_UNITS: Record<string, { unit: string; holds: number }> = {
   ml: { unit: 'l', holds: 1000 },
   cl: { unit: 'l', holds: 100 },
 };
+const ABBREVIATION = /^(?!(?:de|of|van|zu|je)$)[a-z]{2,4}$/;
 const KITCHEN_UNITS = ['tsp', 'tbsp', 'cup', 'batch'];
 
 export function product(factors: readonly Exact[]): Exact {
@@ -108,7 +109,7 @@ function findMentions(text: string, mark: DecimalMark | null): Mention[] | null 
     if (!(unit ?? holder ?? counted) && !times && found.factors.length === 1) continue;
 
     // `caja 30 dna` counts something that is not known here.
-    if (holder && !unit && next && !counted && !times && next.length < 5) return null;
+    if (holder && !unit && !counted && ABBREVIATION.test(next)) return null;
 
     const factors = found.factors.flatMap((factor) => readFactor(factor, unit, mark) ?? []);
     if (factors.length < found.factors.length || KITCHEN_UNITS.includes(unit ?? '')) return null;
