@@ -1,23 +1,13 @@
 import { invalid, notFound, Refusal } from '@brunoise/core/contract/errors';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
+import { isOutage } from '../db/outage';
 import { FOREIGN_KEY_VIOLATION, sqlState, UNIQUE_VIOLATION } from '../db/sql';
 
 const ACCESS_RULE_VIOLATION = '42501';
 const BAD_VALUE = /^22/;
-const CONNECTION_LOST = /^(08|53300|57P|ECONN|EPIPE|ETIMEDOUT)/;
 
-type Fault = Error & { code?: string; status?: number };
-
-function lostDatabase(error: Fault): boolean {
-  return (
-    error instanceof QueryRunnerAlreadyReleasedError ||
-    error instanceof QueryRunnerProviderAlreadyReleasedError ||
-    CONNECTION_LOST.test(error.code ?? '') ||
-    /Connection terminated|connection error|trying to connect/.test(error.message)
-  );
-}
+type Fault = Error & { status?: number };
 
 function toRefusal(error: Fault): Refusal {
   if (error instanceof Refusal) return error;
@@ -26,7 +16,7 @@ function toRefusal(error: Fault): Refusal {
   if (state === UNIQUE_VIOLATION) return new Refusal(409, 'duplicate', 'That exists already.');
   if (BAD_VALUE.test(state)) return invalid('The request holds a value that cannot be used.');
   if (error.status && error.status < 500) return notFound('address');
-  return lostDatabase(error)
+  return isOutage(error)
     ? new Refusal(
         503,
         'unavailable',

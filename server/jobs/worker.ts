@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events';
-import { run, type Task, type WorkerEvents } from 'graphile-worker';
+import { distinct } from '@brunoise/core/collections';
+import { run, type Task, type Worker, type WorkerEvents } from 'graphile-worker';
+import { isOutage } from '../db/outage';
 import type { Services } from '../services';
 import { runWork } from '../work';
 import { startHeartbeat } from './heartbeat';
@@ -29,7 +31,14 @@ export async function startWorker(
   services: Services,
   jobs: Job<unknown>[],
 ): Promise<() => Promise<void>> {
-  const poolIds: string[] = [];
+  // The queue does not await its query that marks a job done, so an outage then would end the process.
+  const outliveOutage = (error: Error): void => {
+    if (!isOutage(error)) throw error;
+    services.log.warn(`Could not record how a job ended: ${error.message}`);
+  };
+  process.on('unhandledRejection', outliveOutage);
+
+  const busy = new Set<Worker>();
   const lanes = [
     { concurrency: LIGHT_JOBS_AT_ONCE, jobs: jobs.filter((job) => !job.heavy) },
     { concurrency: 1, jobs: jobs.filter((job) => job.heavy) },
@@ -37,7 +46,8 @@ export async function startWorker(
   const runners = await Promise.all(
     lanes.map((lane) => {
       const events: WorkerEvents = new EventEmitter();
-      events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
+      events.on('job:start', ({ worker }) => busy.add(worker));
+      events.on('job:complete', ({ worker }) => busy.delete(worker));
       return run({
         connectionString: services.settings.DATABASE_URL,
         concurrency: lane.concurrency,
@@ -50,9 +60,12 @@ export async function startWorker(
       });
     }),
   );
-  const stopHeartbeat = await startHeartbeat(services, poolIds);
+  const stopHeartbeat = startHeartbeat(services, () =>
+    distinct([...busy].map(({ workerPool }) => workerPool.id)),
+  );
   return async () => {
     await Promise.allSettled(runners.map((runner) => runner.stop()));
     await stopHeartbeat();
+    process.off('unhandledRejection', outliveOutage);
   };
 }
