@@ -11,6 +11,7 @@ export const LIMITS = {
   recipeSteps: 200,
   portions: 100_000,
   nesting: 50,
+  costDigits: 8000,
   namedUnits: 50,
   pageItems: 1000,
 } as const;

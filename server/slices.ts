@@ -1,17 +1,22 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
+import { mapInSteps, type Steps } from '@brunoise/core/steps';
 
 const SLICE_MS = 10;
+const LONG_SLICE_MS = 40;
 
-/** Maps a long list in slices, letting other requests run in between. */
-export async function mapInSlices<T, R>(items: Iterable<T>, map: (item: T) => R): Promise<R[]> {
-  const results: R[] = [];
-  let pauseAt = performance.now() + SLICE_MS;
-  for (const item of items) {
-    results.push(map(item));
-    if (performance.now() > pauseAt) {
-      await setImmediate();
-      pauseAt = performance.now() + SLICE_MS;
-    }
+/** Runs a long calculation in slices, letting other requests run in between. */
+export async function inSlices<T>(steps: Steps<T>): Promise<T> {
+  let began = performance.now();
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    const took = performance.now() - began;
+    if (took < SLICE_MS) continue;
+    // A request needs a turn for each of its queries, so after a long slice one turn is too little.
+    await (took > LONG_SLICE_MS ? setTimeout(SLICE_MS) : setImmediate());
+    began = performance.now();
   }
-  return results;
+}
+
+export function mapInSlices<T, R>(items: Iterable<T>, map: (item: T) => R): Promise<R[]> {
+  return inSlices(mapInSteps(items, map));
 }

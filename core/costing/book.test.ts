@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { exact, sum, toDecimal, toRatio } from '../numbers/exact';
+import { atOnce } from '../steps';
 import { conversion, convertibleUnits } from '../units/convert';
 import { Book } from './book';
 import { earningsOf } from './earnings';
@@ -120,7 +121,7 @@ test("a recipe costs what its shopping list costs, and a price's shift is what r
       });
       for (const { id } of contents.recipes) {
         const { total } = book.costOf(id);
-        const bought = [...book.shoppingList(id)].map(([item, size]) =>
+        const bought = [...atOnce(book.shoppingList(id))].map(([item, size]) =>
           size.mul(book.priceOf(item) ?? 0),
         );
         expect(toRatio(sum(bought))).toBe(toRatio(total));

@@ -1,7 +1,9 @@
 import { append, byId } from '../collections';
-import { exact, ONE, sum, ZERO, type Exact } from '../numbers/exact';
+import { exact, ONE, ZERO, type Exact } from '../numbers/exact';
+import { mapInSteps, type Steps } from '../steps';
 import type { RecipeMeasures } from '../units/convert';
 import { batchAmount, boughtAmount, itemOf, type Line, type MeasuredIngredient } from './line';
+import { boundedSum } from './precision';
 
 export interface BookIngredient extends MeasuredIngredient {
   id: string;
@@ -34,10 +36,6 @@ interface Use {
   recipeId: string;
   line: Line;
   amount: Exact | null;
-}
-
-function addTo(totals: Map<string, Exact>, id: string, amount: Exact): void {
-  totals.set(id, totals.get(id)?.add(amount) ?? amount);
 }
 
 /** Everything reached from `starts`, each id before all that it leads to. */
@@ -94,11 +92,21 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
     return cost;
   }
 
+  /** Costs every recipe, one a step, so that `costOf` has its answers ready. */
+  costAll(): Steps<Cost[]> {
+    return mapInSteps(this.innermostFirst(), (id) => this.costOf(id));
+  }
+
+  /** Every recipe, each after those that it uses. */
+  innermostFirst(): string[] {
+    return this.below(this.recipes.keys()).reverse();
+  }
+
   /** The cost of any lines, saved or still being typed. No lines at all is incomplete. */
   costLines(lines: readonly Line[]): Cost & { lines: LineCost[] } {
     const costs = lines.map((line) => this.costLine(line));
     return {
-      total: sum(costs.map(({ cost }) => cost)),
+      total: boundedSum(costs.map(({ cost }) => cost)),
       complete: costs.length > 0 && costs.every(({ gap }) => !gap),
       lines: costs,
     };
@@ -129,7 +137,7 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
   *shift(priceMoves: ReadonlyMap<string, Exact>): Generator<[recipeId: string, move: Exact]> {
     const parts = new Map<string, Exact[]>();
     for (const id of this.above(priceMoves.keys())) {
-      const move = priceMoves.get(id) ?? sum(parts.get(id) ?? []);
+      const move = priceMoves.get(id) ?? boundedSum(parts.get(id) ?? []);
       for (const use of this.usesOf(id)) {
         use.amount ??= this.amountOf(use.line) ?? ZERO;
         append(parts, use.recipeId, move.mul(use.amount));
@@ -139,20 +147,34 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
   }
 
   /** The base units of each ingredient bought for one batch, through all sub-recipes. */
-  shoppingList(recipeId: string): Map<string, Exact> {
-    const linesOf = (id: string): readonly Line[] => this.recipes.get(id)?.lines ?? [];
-    const subsOf = (id: string): string[] =>
-      linesOf(id).flatMap((line) => line.sub_recipe_id ?? []);
-    const batches = new Map([[recipeId, ONE]]);
-    const bought = new Map<string, Exact>();
-    for (const id of inFlowOrder([recipeId], subsOf)) {
-      for (const line of linesOf(id)) {
-        const amount = batches.has(id) && this.amountOf(line)?.mul(batches.get(id) ?? ZERO);
-        if (amount && line.sub_recipe_id) addTo(batches, line.sub_recipe_id, amount);
-        if (amount && line.ingredient_id) addTo(bought, line.ingredient_id, amount);
+  *shoppingList(recipeId: string): Steps<Map<string, Exact>> {
+    const batches = new Map([[recipeId, [ONE]]]);
+    const bought = new Map<string, Exact[]>();
+    for (const id of this.below([recipeId])) {
+      const shares = batches.get(id);
+      if (!shares) continue;
+      const made = boundedSum(shares);
+      for (const line of this.linesOf(id)) {
+        const amount = this.amountOf(line)?.mul(made);
+        if (amount) append(line.sub_recipe_id ? batches : bought, itemOf(line), amount);
       }
+      yield;
     }
-    return bought;
+    return new Map(
+      yield* mapInSteps(bought, ([id, amounts]) => [id, boundedSum(amounts)] as const),
+    );
+  }
+
+  private linesOf(recipeId: string): readonly Line[] {
+    return this.recipes.get(recipeId)?.lines ?? [];
+  }
+
+  private below(recipeIds: Iterable<string>): string[] {
+    return inFlowOrder(recipeIds, (id) =>
+      this.linesOf(id)
+        .filter((line) => line.sub_recipe_id)
+        .map(itemOf),
+    );
   }
 
   /** Null where the unit does not convert, undefined where the book lacks what the line names. */

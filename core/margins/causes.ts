@@ -11,6 +11,7 @@ import {
   ZERO,
   type Exact,
 } from '../numbers/exact';
+import { mapInSteps, type Steps } from '../steps';
 import { conversion } from '../units/convert';
 import { portionCost, type NamedIngredient } from './history';
 
@@ -29,9 +30,10 @@ export function isRepriced(before: MenuPrice | undefined, now: MenuPrice): boole
   return !isZero(price) && before.price_includes_vat !== now.price_includes_vat;
 }
 
-function boughtPerPortion(book: Book, recipeId: string): Map<string, Exact> {
+function* boughtPerPortion(book: Book, recipeId: string): Steps<Map<string, Exact>> {
   const portions = book.recipes.get(recipeId)?.portions ?? 1;
-  return new Map([...book.shoppingList(recipeId)].map(([id, qty]) => [id, qty.div(portions)]));
+  const bought = yield* book.shoppingList(recipeId);
+  return new Map([...bought].map(([id, qty]) => [id, qty.div(portions)]));
 }
 
 function toCause({ ingredient, kind, amount, from, to }: Part): Cause {
@@ -52,13 +54,15 @@ function toCause({ ingredient, kind, amount, from, to }: Part): Cause {
  * A price's part is its change times today's quantity, and a quantity's part is its change times
  * the old price. What is unknown counts as 0, as it does in the cost, so the parts add up exactly.
  */
-export function explainChange(
+export function* explainChange(
   recipeId: string,
   then: Book<NamedIngredient>,
   now: Book<NamedIngredient>,
-): Omit<CostChange, 'since'> {
-  const boughtThen = boughtPerPortion(then, recipeId);
-  const boughtNow = boughtPerPortion(now, recipeId);
+): Steps<Omit<CostChange, 'since'>> {
+  yield* then.costAll();
+  yield* now.costAll();
+  const boughtThen = yield* boughtPerPortion(then, recipeId);
+  const boughtNow = yield* boughtPerPortion(now, recipeId);
 
   const partsOf = (id: string): Part[] => {
     const ingredient = (now.ingredients.get(id) ?? then.ingredients.get(id))!;
@@ -91,8 +95,9 @@ export function explainChange(
     ];
   };
 
-  const parts = distinct([...boughtNow.keys(), ...boughtThen.keys()])
-    .flatMap(partsOf)
+  const ids = distinct([...boughtNow.keys(), ...boughtThen.keys()]);
+  const parts = (yield* mapInSteps(ids, partsOf))
+    .flat()
     .filter(({ amount }) => !isZero(amount))
     .sort((a, b) => b.amount.abs().compare(a.amount.abs()));
   const [from, to] = [portionCost(then, recipeId), portionCost(now, recipeId)];
@@ -101,6 +106,6 @@ export function explainChange(
     to_cost: to.cost,
     was_complete: from.complete,
     complete: to.complete,
-    causes: parts.map(toCause),
+    causes: yield* mapInSteps(parts, toCause),
   };
 }

@@ -4,6 +4,7 @@ import type { Book, Cost } from '../costing/book';
 import { earningsOf, vatFactor, type PricedRecipe } from '../costing/earnings';
 import { pricePerBase } from '../costing/line';
 import { exact, HUNDRED, isZero, ONE, toDecimal, ZERO, type Exact } from '../numbers/exact';
+import { mapInSteps, type Steps } from '../steps';
 import type { DatedPrice, NamedIngredient } from './history';
 import { standingOf } from './standing';
 
@@ -47,48 +48,52 @@ function menuPriceFix(recipe: RecipeRow, cost: Cost): Fixes['menu_price'] {
   };
 }
 
-function supplierFixes(
+function* supplierFixes(
   recipe: RecipeRow,
   book: Book<NamedIngredient>,
   quotes: readonly Quote[],
-): SupplierFix[] {
+): Steps<SupplierFix[]> {
   const cost = book.costOf(recipe.id);
-  const bought = book.shoppingList(recipe.id);
-  const fixes = quotes.flatMap(({ id, ingredient_id, supplier_name, effective_on, ...pack }) => {
-    const ingredient = book.ingredients.get(ingredient_id);
-    const current = book.priceOf(ingredient_id);
-    const price = ingredient && pricePerBase(pack, ingredient);
-    if (!ingredient || !current || !price) return [];
-    const saving = current.sub(price).mul(bought.get(ingredient_id) ?? ZERO);
-    const earnings = earningsOf(recipe, { ...cost, total: cost.total.sub(saving) });
-    if (saving.lte(0) || !earnings.margin) return [];
-    return {
-      ingredient_id,
-      ingredient_name: ingredient.name,
-      base_unit: ingredient.base_unit,
-      price_id: id,
-      supplier_name,
-      price_per_base: toDecimal(price),
-      current_price_per_base: toDecimal(current),
-      effective_on,
-      margin_pct: toDecimal(earnings.margin.pct),
-      standing: standingOf(earnings),
-    };
-  });
-  return fixes.sort((a, b) => Number(b.margin_pct) - Number(a.margin_pct));
+  const bought = yield* book.shoppingList(recipe.id);
+  const fixes = yield* mapInSteps(
+    quotes,
+    ({ id, ingredient_id, supplier_name, effective_on, ...pack }) => {
+      const ingredient = book.ingredients.get(ingredient_id);
+      const current = book.priceOf(ingredient_id);
+      const price = ingredient && pricePerBase(pack, ingredient);
+      if (!ingredient || !current || !price) return [];
+      const saving = current.sub(price).mul(bought.get(ingredient_id) ?? ZERO);
+      const earnings = earningsOf(recipe, { ...cost, total: cost.total.sub(saving) });
+      if (saving.lte(0) || !earnings.margin) return [];
+      return {
+        ingredient_id,
+        ingredient_name: ingredient.name,
+        base_unit: ingredient.base_unit,
+        price_id: id,
+        supplier_name,
+        price_per_base: toDecimal(price),
+        current_price_per_base: toDecimal(current),
+        effective_on,
+        margin_pct: toDecimal(earnings.margin.pct),
+        standing: standingOf(earnings),
+      };
+    },
+  );
+  return fixes.flat().sort((a, b) => Number(b.margin_pct) - Number(a.margin_pct));
 }
 
 /** What would help a dish that is below its target, the best supplier first. Nothing for any other. */
-export function findFixes(
+export function* findFixes(
   recipe: RecipeRow,
   book: Book<NamedIngredient>,
   quotes: readonly Quote[],
-): Fixes {
+): Steps<Fixes> {
   const { id, revision, complete, below_target } = recipe;
+  if (below_target) yield* book.costAll();
   return {
     revision,
     complete,
     menu_price: below_target ? menuPriceFix(recipe, book.costOf(id)) : null,
-    suppliers: below_target ? supplierFixes(recipe, book, quotes) : [],
+    suppliers: below_target ? yield* supplierFixes(recipe, book, quotes) : [],
   };
 }

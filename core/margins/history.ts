@@ -4,6 +4,7 @@ import { Book, type BookIngredient } from '../costing/book';
 import { ingredientFigures } from '../costing/figures';
 import type { Line, PackPrice } from '../costing/line';
 import { toDecimal } from '../numbers/exact';
+import type { Steps } from '../steps';
 import type { RecipeMeasures } from '../units/convert';
 
 export type NamedIngredient = BookIngredient & { name: string };
@@ -42,12 +43,13 @@ export function* costsByDay(
   firstDay: string,
   versions: readonly Version[],
   prices: readonly DatedPrice[],
-): Generator<CostPoint> {
+): Steps<CostPoint[]> {
   const inRange = (day: string): string => (day < firstDay ? firstDay : day);
   const saved = groupBy(versions, ({ day }) => inRange(day));
   const priced = groupBy(prices, ({ effective_on }) => inRange(effective_on));
   const states = new Map<string, Version['contents']>();
   const packs = new Map<string, PackPrice>();
+  const points: CostPoint[] = [];
 
   const settle = (state: Version['contents'] | undefined): void => {
     if (!state) return;
@@ -60,6 +62,10 @@ export function* costsByDay(
       settle(states.get(price.ingredient_id));
     }
     saved.get(day)?.forEach(({ contents }) => settle(contents));
-    if (states.has(recipeId)) yield { day, ...portionCost(bookOf([...states.values()]), recipeId) };
+    if (!states.has(recipeId)) continue;
+    const book = bookOf([...states.values()]);
+    yield* book.costAll();
+    points.push({ day, ...portionCost(book, recipeId) });
   }
+  return points;
 }

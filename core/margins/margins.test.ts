@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { Book } from '../costing/book';
 import { earningsOf } from '../costing/earnings';
 import { exact, sum, toDecimal, toRatio } from '../numbers/exact';
+import { atOnce } from '../steps';
 import { findRise } from './alerts';
 import { explainChange } from './causes';
 import { suggestPrice } from './fixes';
@@ -77,7 +78,7 @@ test('the causes add up exactly, however a book has changed', () => {
   fc.assert(
     fc.property(aBook, aBook, (earlier, later) => {
       const [then, now] = [new Book(earlier), new Book(later)];
-      const { causes } = explainChange('dish', then, now);
+      const { causes } = atOnce(explainChange('dish', then, now));
       expect(toRatio(sum(causes.map((cause) => exact(cause.exact_amount))))).toBe(
         toRatio(perPortion(now).sub(perPortion(then))),
       );
@@ -94,7 +95,9 @@ test('a change of base unit alone is no cause', () => {
       ingredients: [{ ...egg, base_unit, exact_price_per_base }],
       recipes: [{ id: 'dish', yield_qty: '1', yield_unit: 'portion', portions: 1, lines }],
     });
-  expect(explainChange('dish', bookBy('g', '0.005'), bookBy('piece', '0.30')).causes).toEqual([]);
+  expect(
+    atOnce(explainChange('dish', bookBy('g', '0.005'), bookBy('piece', '0.30'))).causes,
+  ).toEqual([]);
 });
 
 test('a suggested price meets the target, and one step less does not', () => {
@@ -135,7 +138,7 @@ test('at its price limit a dish is on target, and just above it is not', () => {
   fc.assert(
     fc.property(aBook, someTerms, (contents, terms) => {
       const book = new Book(contents);
-      fc.pre(book.costOf('dish').complete && book.shoppingList('dish').has('a'));
+      fc.pre(book.costOf('dish').complete && atOnce(book.shoppingList('dish')).has('a'));
       const recipes = contents.recipes.map((recipe) => {
         const cost = book.costOf(recipe.id);
         return {
@@ -190,7 +193,7 @@ test('a history begins with what held on its first day', () => {
   const prices = Object.entries({ '2020-01-01': '10', '2021-01-01': '20', '2025-06-01': '30' }).map(
     ([effective_on, price]) => ({ ingredient_id: 'a', effective_on, price, qty: '1', unit: 'kg' }),
   );
-  expect([...costsByDay('dish', '2025-01-01', versions, prices)]).toEqual([
+  expect(atOnce(costsByDay('dish', '2025-01-01', versions, prices))).toEqual([
     { day: '2025-01-01', cost: '2', complete: true },
     { day: '2025-06-01', cost: '3', complete: true },
   ]);

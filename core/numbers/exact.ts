@@ -24,7 +24,7 @@ function commonFactor(a: bigint, b: bigint): bigint {
 }
 
 /** Adds over a common denominator and reduces once, since reducing is most of an addition's work. */
-export function sum(values: readonly Exact[]): Exact {
+export function sum(values: readonly Exact[], check?: (denominator: bigint) => void): Exact {
   if (values.length < 2) return values[0] ?? ZERO;
   let [top, bottom] = [0n, 1n];
   for (const { s, n, d } of values) {
@@ -32,6 +32,7 @@ export function sum(values: readonly Exact[]): Exact {
     const widen = d / shared;
     top = top * widen + s * n * (bottom / shared);
     bottom *= widen;
+    check?.(bottom);
   }
   return new Fraction(top, bottom);
 }

@@ -70,6 +70,7 @@ export async function planImport(
           ingredients: [...kitchen.ingredients, ...made],
           recipes: [...untouched, ...checked],
         });
+  if (book) await mapAll(book.innermostFirst(), (id) => book.costOf(id));
   const listed = await mapAll(
     recipes,
     ({ name, type, block, before, lines, save }): ImportedRecipe => ({

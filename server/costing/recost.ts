@@ -1,12 +1,13 @@
 import assert from 'node:assert';
 import { Book, type Cost } from '@brunoise/core/costing/book';
 import { earningsOf, type Earnings } from '@brunoise/core/costing/earnings';
+import { checkDigits } from '@brunoise/core/costing/precision';
 import type { CostedRecipe } from '@brunoise/core/margins/reach';
 import { standingOf } from '@brunoise/core/margins/standing';
 import { toRatio } from '@brunoise/core/numbers/exact';
 import { insertRows } from '../db/sql';
 import { recipesAbove, type Sources } from '../recipes/graph';
-import { mapInSlices } from '../slices';
+import { inSlices, mapInSlices } from '../slices';
 import type { Work } from '../work';
 import { RecipeCosts, type CostRecord } from './entities';
 import { openRecipes } from './open';
@@ -21,6 +22,7 @@ export async function storeCosts(work: Work, costing: Costing): Promise<void> {
   assert(work.effect === 'costing', "Costs change only under the organization's lock.");
   const records = await mapInSlices(costing.recipes, (recipe): CostRecord => {
     const { total, complete } = costing.costOf(recipe);
+    checkDigits(recipe.name, total);
     return {
       recipe_id: recipe.id,
       org_id: work.orgId,
@@ -38,6 +40,7 @@ export async function recost(work: Work, changed: Sources): Promise<void> {
   if (affected.length === 0) return;
   const contents = await openRecipes(work, affected);
   const book = new Book(contents);
+  await inSlices(book.costAll());
   await storeCosts(work, {
     recipes: contents.recipes.filter((recipe) => 'lines' in recipe),
     costOf: ({ id }) => book.costOf(id),

@@ -1,7 +1,7 @@
 import { Book, type BookIngredient, type Cost } from '@brunoise/core/costing/book';
 import type { CostedRecipe, Reach } from '@brunoise/core/margins/reach';
 import type { Exact } from '@brunoise/core/numbers/exact';
-import { mapInSlices } from '../slices';
+import { inSlices, mapInSlices } from '../slices';
 import type { Work } from '../work';
 import { openReach, openRecipes } from './open';
 
@@ -37,7 +37,8 @@ async function costFromLines(
     recipes.map(({ id }) => id),
   );
   const book = new Book({ ...open, ingredients: [...open.ingredients, ...repriced] });
-  return mapInSlices(recipes, (recipe) => [recipe, book.costOf(recipe.id)]);
+  await inSlices(book.costAll());
+  return recipes.map((recipe) => [recipe, book.costOf(recipe.id)]);
 }
 
 /**

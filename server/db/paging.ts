@@ -2,6 +2,7 @@ import { invalid } from '@brunoise/core/contract/errors';
 import type { Page, PageQuery } from '@brunoise/core/contract/paging';
 import type { EntityManager } from 'typeorm';
 import { z } from 'zod';
+import { mapInSlices } from '../slices';
 import { rows } from './sql';
 
 export interface Listing<T> {
@@ -43,6 +44,6 @@ export async function listPage<T>(
   return { items, next_cursor: key ? Buffer.from(key).toString('base64url') : null };
 }
 
-export function mapPage<T, R>(page: Page<T>, map: (item: T) => R): Page<R> {
-  return { ...page, items: page.items.map(map) };
+export async function mapPage<T, R>(page: Page<T>, map: (item: T) => R): Promise<Page<R>> {
+  return { ...page, items: await mapInSlices(page.items, map) };
 }

@@ -10,6 +10,7 @@ import { rows } from '../db/sql';
 import { priceDay } from '../prices/day';
 import { getRecipe, loadTree } from '../recipes/read';
 import { saveRecipe } from '../recipes/save';
+import { inSlices } from '../slices';
 import type { Work } from '../work';
 import { Pricings } from './entities';
 import { latestPricings } from './pricings';
@@ -45,7 +46,7 @@ export async function getFixes(work: Work, id: string): Promise<Fixes> {
   const book = new Book(await loadTree(work, [id]));
   const recipe = book.recipes.get(id);
   if (!recipe) throw notFound('recipe');
-  return findFixes(recipe, book, await findQuotes(work, [...book.ingredients.keys()]));
+  return inSlices(findFixes(recipe, book, await findQuotes(work, [...book.ingredients.keys()])));
 }
 
 /** Unlike typing the old price again, this leaves no trace: the dish counts as priced back then. */

@@ -8,7 +8,7 @@ import { Temporal } from 'temporal-polyfill';
 import { rows } from '../db/sql';
 import { priceDay } from '../prices/day';
 import { loadTree } from '../recipes/read';
-import { mapInSlices } from '../slices';
+import { inSlices } from '../slices';
 import type { Work } from '../work';
 import { latestPricings } from './pricings';
 import { versionsDuring } from './versions';
@@ -23,7 +23,7 @@ export async function getCostChange(work: Work, recipeId: string): Promise<CostC
     to: pricing.version_seq,
   });
   const then = bookOf(versions.map(({ contents }) => contents));
-  return { since: pricing.priced_at, ...explainChange(recipeId, then, now) };
+  return { since: pricing.priced_at, ...(await inSlices(explainChange(recipeId, then, now))) };
 }
 
 export async function getCostHistory(work: Work, recipeId: string): Promise<CostPoint[]> {
@@ -42,10 +42,7 @@ export async function getCostHistory(work: Work, recipeId: string): Promise<Cost
      ORDER BY effective_on, seq`,
     [distinct(versions.map(({ contents }) => contents.id)), today],
   );
-  const points = await mapInSlices(
-    costsByDay(recipeId, yearAgo, versions, prices),
-    (point) => point,
-  );
+  const points = await inSlices(costsByDay(recipeId, yearAgo, versions, prices));
   return points.filter(
     ({ cost, complete }, index) =>
       cost !== points[index - 1]?.cost || complete !== points[index - 1]?.complete,

@@ -8,7 +8,7 @@ import { writeSteps } from '@brunoise/core/recipeSheets/steps';
 import { sortByName } from '@brunoise/core/text';
 import type { Download } from '../http/handlers';
 import { findRecipes } from '../recipes/read';
-import { mapInSlices } from '../slices';
+import { inSlices, mapInSlices } from '../slices';
 import { csvFile, csvText, spellDecimal, type Cell } from '../tables/writeCsv';
 import type { Work } from '../work';
 import { liveIngredients, liveRecipeNames } from './book';
@@ -84,6 +84,7 @@ export async function exportRecipes(work: Work, mark: DecimalMark): Promise<Down
   const ids = (await liveRecipeNames(work)).map(({ id }) => id);
   const recipes = sortByName(await findRecipes(work, ids));
   const book = new Book({ ingredients: await liveIngredients(work), recipes });
+  await inSlices(book.costAll());
   const names = distinctNames(recipes);
 
   const lineCells = (line: RecipeLine): Cells => {

@@ -8,6 +8,7 @@ import { gapsIn, sortGaps } from '@brunoise/core/margins/menu';
 import { isOnMenu, Reach } from '@brunoise/core/margins/reach';
 import { standingOf, STANDINGS } from '@brunoise/core/margins/standing';
 import { compareDish, sortTried, withTrial } from '@brunoise/core/margins/whatIf';
+import { atOnce } from '@brunoise/core/steps';
 import { latestQuotes } from '@brunoise/core/prices/ledger';
 import { costedBook, ledgerOf } from './costing';
 import { now, onePage, Table, today } from './tables';
@@ -38,11 +39,14 @@ export function fakeMargins(tables) {
       return {};
     },
 
-    getCostChange: ({ params }) => ({ since: now(), ...explainChange(params.id, book(), book()) }),
+    getCostChange: ({ params }) => ({
+      since: now(),
+      ...atOnce(explainChange(params.id, book(), book())),
+    }),
     getCostHistory: ({ params }) => ({
       points: [{ day: today(), ...portionCost(book(), params.id) }],
     }),
-    getFixes: ({ params }) => findFixes(book().recipes.get(params.id), book(), quotes()),
+    getFixes: ({ params }) => atOnce(findFixes(book().recipes.get(params.id), book(), quotes())),
 
     getPriceLimit({ params: { id } }) {
       const reached = reach();

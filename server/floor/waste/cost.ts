@@ -12,6 +12,7 @@ import { findIngredients } from '../../ingredients/read';
 import type { Job, JobRun } from '../../jobs/job';
 import { priceDay } from '../../prices/day';
 import { loadTree } from '../../recipes/read';
+import { inSlices } from '../../slices';
 import type { Work } from '../../work';
 import { WasteCosts, WasteEntries, type WasteRecord } from '../entities';
 import { insertNew } from '../insertNew';
@@ -21,10 +22,14 @@ import { insertNew } from '../insertNew';
  * its date or, if it was entered on that date, from that moment. Nothing entered after the waste
  * arrived counts, so the result does not depend on how soon the job runs.
  */
-async function pricedAsLogged(work: Work, ingredients: Ingredient[], entry: WasteRecord): Promise<Ingredient[]> {
+async function pricedAsLogged(
+  work: Work,
+  ingredients: Ingredient[],
+  entry: WasteRecord,
+): Promise<Ingredient[]> {
   const { timezone } = await priceDay(work);
- const date = dateIn(timezone, new Date(entry.logged_at));
- const midnight = startOfDate(timezone, addDays(date, 1));
+  const date = dateIn(timezone, new Date(entry.logged_at));
+  const midnight = startOfDate(timezone, addDays(date, 1));
   const prices = byId(
     await rows<PackPrice & { id: string }>(
       work.db,
@@ -37,7 +42,10 @@ async function pricedAsLogged(work: Work, ingredients: Ingredient[], entry: Wast
       [ingredients.map(({ id }) => id), date, entry.logged_at, midnight, entry.received_at],
     ),
   );
-  return ingredients.map((item) => ({ ...item, ...ingredientFigures(item, prices.get(item.id) ?? null) }));
+  return ingredients.map((item) => ({
+    ...item,
+    ...ingredientFigures(item, prices.get(item.id) ?? null),
+  }));
 }
 
 async function exactCostOf(work: Work, id: string): Promise<string | null> {
@@ -46,13 +54,19 @@ async function exactCostOf(work: Work, id: string): Promise<string | null> {
     ? await loadTree(work, [entry.recipe_id])
     : { recipes: [], ingredients: await findIngredients(work, distinct([entry.ingredient_id])) };
   const book = new Book({ recipes, ingredients: await pricedAsLogged(work, ingredients, entry) });
+  await inSlices(book.costAll());
   const cost = wasteCost(book, entry);
   return cost && toRatio(cost);
 }
 
-export async function freezeCost({ transaction }: Pick<JobRun, 'transaction'>, { id }: { id: string }): Promise<void> {
+export async function freezeCost(
+  { transaction }: Pick<JobRun, 'transaction'>,
+  { id }: { id: string },
+): Promise<void> {
   const exact_cost = await transaction('read', (work) => exactCostOf(work, id));
-  await transaction('write', (work) => insertNew(work, WasteCosts, [{ entry_id: id, org_id: work.orgId, exact_cost }]));
+  await transaction('write', (work) =>
+    insertNew(work, WasteCosts, [{ entry_id: id, org_id: work.orgId, exact_cost }]),
+  );
 }
 
 /** A job, since a cook's own transaction cannot read prices. */

@@ -1,0 +1,27 @@
+import { Refusal } from '../contract/errors';
+import { LIMITS } from '../limits';
+import { sum, type Exact } from '../numbers/exact';
+
+// An exact cost gains the digits of every different pack size and yield under it, and the work of
+// reducing a fraction grows with the square of its digits.
+
+const tenToThe = (power: number): bigint => BigInt('1'.padEnd(power + 1, '0'));
+const LONGEST_STORED = tenToThe(LIMITS.costDigits);
+/** With room to spare, so that a cost that was stored can be worked out again. */
+const LONGEST_WORKED = tenToThe(LIMITS.costDigits * 1.25);
+
+function tooFine(subject: string): Refusal {
+  const message = `${subject} has too many digits to keep exact. Use fewer decimals in the pack sizes and yields under it.`;
+  return new Refusal(422, 'too_many_digits', message);
+}
+
+/** A sum that gives up as soon as it grows too long. */
+export function boundedSum(values: readonly Exact[]): Exact {
+  return sum(values, (denominator) => {
+    if (denominator >= LONGEST_WORKED) throw tooFine('This cost');
+  });
+}
+
+export function checkDigits(recipeName: string, { n, d }: Exact): void {
+  if (n >= LONGEST_STORED || d >= LONGEST_STORED) throw tooFine(`The cost of ${recipeName}`);
+}
