@@ -35,13 +35,9 @@ export async function startMailServer(port = 0, mails = []) {
   };
 }
 
-/** Runs what `npm run build` made, as `npm start` does. */
-export async function spawnServer(env, nodeOptions = []) {
-  const child = spawn(
-    process.execPath,
-    [...nodeOptions, '--enable-source-maps', 'dist/server/main.mjs'],
-    { env: { ...process.env, ...env } },
-  );
+/** Runs a command that starts a server, until that server listens. */
+export async function launch(command, args, env) {
+  const child = spawn(command, args, { env: { ...process.env, ...env } });
   const exited = once(child, 'exit');
   let output = '';
   await new Promise((resolve, reject) => {
@@ -58,6 +54,12 @@ export async function spawnServer(env, nodeOptions = []) {
     return (await exited)[0];
   };
   return { pid: child.pid, output: () => output, stop };
+}
+
+/** Runs what `npm run build` made, as `npm start` does. */
+export function spawnServer(env, nodeOptions = []) {
+  const args = [...nodeOptions, '--enable-source-maps', 'dist/server/main.mjs'];
+  return launch(process.execPath, args, env);
 }
 
 /** The production build with a database and a mail server of its own. */
