@@ -9,6 +9,9 @@ const apiUrl = process.env.API_URL;
 const domains = apiUrl ? [new URL(apiUrl).hostname] : [];
 const appId = process.env.APP_ID ?? 'app.brunoise.kitchen';
 
+/** The stores take each upload only under a higher number than the last. */
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
+
 const config: ExpoConfig = {
   name: 'Brunoise',
   slug: 'brunoise',
@@ -19,7 +22,9 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
     associatedDomains: domains.flatMap((domain) => [
       `webcredentials:${domain}`,
       `applinks:${domain}`,
@@ -27,10 +32,19 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: CREAM },
     // Without it, Android 12 and later may ring a cooking timer minutes late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries ask for these, for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_WIFI_STATE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
     intentFilters: domains.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -40,7 +54,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: CREAM },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: CREAM }],
     [
@@ -60,7 +74,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notice.png' }],
   ],
   extra: { apiUrl },
 };

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 import type { Call } from '@brunoise/core/contract/call';
 import { invalid, notFound, tooLarge, validate } from '@brunoise/core/contract/errors';
@@ -25,6 +26,12 @@ async function readJson(request: Request, response: Response): Promise<unknown> 
   return request.body ?? {};
 }
 
+/** React Native percent-encodes a file's name, and a browser does not. */
+function fileName(sent: string): string {
+  const decoded = unescape(sent);
+  return sent.includes(' ') || decoded.includes('\uFFFD') ? sent : decoded;
+}
+
 async function readUpload(request: Request, response: Response): Promise<Upload> {
   const howTo = 'Send one file as the multipart field "file".';
   await parseUpload(request, response).catch((error: unknown) => {
@@ -33,7 +40,7 @@ async function readUpload(request: Request, response: Response): Promise<Upload>
       : invalid(howTo, 'file');
   });
   if (!request.file) throw invalid(howTo, 'file');
-  return { name: request.file.originalname, bytes: request.file.buffer };
+  return { name: fileName(request.file.originalname), bytes: request.file.buffer };
 }
 
 /** Reads a request and validates it against its call. */

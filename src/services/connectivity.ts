@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export interface Connectivity {
   /** Tells the listener now and at each change. Returns a function that stops it. */
@@ -11,6 +12,10 @@ export function createConnectivity(serverUrl: string): Connectivity {
     reachabilityUrl: `${serverUrl}/api/health`,
     reachabilityTest: async (response) => response.status === 200,
     useNativeReachability: false,
+  });
+  // iOS tells an app in the background of no change, and fails the check that it had under way.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
   });
   return {
     watch: (listener) =>

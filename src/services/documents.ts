@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
 import * as Print from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -31,21 +32,31 @@ async function pick(): Promise<LocalFile | null> {
 async function share({ name, type, bytes }: OutgoingFile): Promise<void> {
   const file = new File(Paths.cache, name.replace(/[^\p{L}\p{N}.-]+/gu, '-'));
   file.create({ overwrite: true });
-  await file.write(bytes);
+  file.write(bytes);
   await shareAsync(file.uri, { mimeType: type });
+}
+
+// In points. The margin is the 16 mm of a page's own style, which iOS ignores.
+const A4 = { width: 595, height: 842 };
+const LETTER = { width: 612, height: 792 };
+const MARGIN = 45;
+
+function onPaper(html: string): Print.FilePrintOptions {
+  const size = ['US', 'CA', 'MX'].includes(getLocales()[0].regionCode ?? '') ? LETTER : A4;
+  return { html, ...size, margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN } };
 }
 
 const onPhone: Documents = {
   pick,
   handOver: share,
   async print(html) {
-    await Print.printAsync({ html }).catch((error: { code?: string }) => {
+    await Print.printAsync(onPaper(html)).catch((error: { code?: string }) => {
       // iOS reports a closed print dialog as a failure.
       if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
     });
   },
   async sharePdf(html, name) {
-    const pdf = new File((await Print.printToFileAsync({ html })).uri);
+    const pdf = new File((await Print.printToFileAsync(onPaper(html))).uri);
     const bytes = await pdf.bytes();
     pdf.delete();
     await share({ name: `${name}.pdf`, type: 'application/pdf', bytes });

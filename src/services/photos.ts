@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { LocalFile } from './backend';
 
 export interface Picture {
@@ -23,6 +24,8 @@ const QUALITY: Record<PhotoUse, { longestSide: number; compress: number }> = {
   document: { longestSide: 2400, compress: 0.9 },
 };
 
+const PICKER_SLIDE_MS = 600;
+
 export const devicePhotos: Photos = {
   async pickFromLibrary(most) {
     const { assets } = await launchImageLibraryAsync({
@@ -31,6 +34,9 @@ export const devicePhotos: Photos = {
       selectionLimit: most,
       orderedSelection: true,
     });
+    // iOS answers while its picker is still sliding away, and a sheet that closed now would stick.
+    if (assets && Platform.OS === 'ios')
+      await new Promise((done) => setTimeout(done, PICKER_SLIDE_MS));
     return assets ?? [];
   },
   async shrink({ uri, width, height }, use) {
@@ -41,6 +47,9 @@ export const devicePhotos: Photos = {
     }
     const image = await context.renderAsync();
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
+    // The bitmaps of a document's pages would otherwise pile up until garbage is next collected.
+    context.release();
+    image.release();
     return { uri: saved.uri, name: 'photo.jpg', type: 'image/jpeg' };
   },
 };

@@ -24,3 +24,9 @@ export const textStyles = {
   caption: { fontFamily: fonts.body, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 export type TextKind = keyof typeof textStyles;
+
+/**
+ * How far the system's text size may enlarge type. iOS would triple it, and a figure would then
+ * break in two or slide out of its field.
+ */
+export const textGrowth = { most: 2, mostInFields: 1.4, largestSize: 48 } as const;

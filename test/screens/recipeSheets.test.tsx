@@ -48,7 +48,7 @@ test('a shared card holds no money unless asked, and never passes an unknown cos
   });
   const { documents } = await renderApp(backend, `/recipes/${Toast.id}`);
   const share = async () => {
-    fireEvent.press(screen.getByText('Share as PDF'));
+    fireEvent.press(await screen.findByText('Share as PDF'));
     await act(() => jest.advanceTimersByTimeAsync(100));
     return documents.sharePdf.mock.lastCall[0].split('<body>')[1];
   };

@@ -39,3 +39,14 @@ test('an uploaded page is served as a text download', async () => {
     'x-content-type-options': 'nosniff',
   });
 });
+
+test.each([
+  ['Prices%20M%C3%A4rz.csv', 'Prices März.csv'],
+  ['Up 5%2027.csv', 'Up 5%2027.csv'],
+  ['cream-35%fat.csv', 'cream-35%fat.csv'],
+])('a file sent as %s is named %s', async (sent, name) => {
+  const { chef } = await createKitchen(server);
+  const file_keys = [await chef.upload('code,price', sent)];
+  const { files } = await chef.createImport({ body: { kind: 'pricelist', file_keys } });
+  expect(files[0].name).toBe(name);
+});

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Wordmark } from '@/components/shell/Wordmark';
+import { FormScroll } from '@/components/ui/FormScroll';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -29,10 +30,7 @@ export function Doorway({ title, lead, onBack, children }: Props): ReactNode {
         </View>
       )}
       <KeyboardAvoidingView behavior="padding" style={styles.half}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, desk && styles.centred]}
-        >
+        <FormScroll contentContainerStyle={[styles.content, desk && styles.centred]}>
           <View style={styles.brand}>
             {onBack && (
               <View style={styles.back}>
@@ -51,7 +49,7 @@ export function Doorway({ title, lead, onBack, children }: Props): ReactNode {
             </Text>
           </Column>
           <Column>{children}</Column>
-        </ScrollView>
+        </FormScroll>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

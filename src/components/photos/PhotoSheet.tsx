@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Tile } from '@/components/ui/Tile';
 import { useServices } from '@/hooks/useServices';
 import type { LocalFile } from '@/services/backend';
@@ -48,6 +49,8 @@ export function PhotoSheet({
       {take.isError && <Notice tone="bad" message={t('photos.unreadable')} />}
       {shooting ? (
         <Viewfinder onTaken={(picture) => take.mutateAsync([picture])} onLibrary={openLibrary} />
+      ) : take.isPending ? (
+        <Skeleton rows={1} />
       ) : (
         <Inline>
           <Tile

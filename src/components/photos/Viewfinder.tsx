@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { focusManager, useMutation } from '@tanstack/react-query';
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { openSettings } from 'expo-linking';
@@ -19,7 +19,12 @@ interface Props {
 /** The viewfinder and its shutter. Without the camera it offers the library, and says what to do. */
 export function Viewfinder({ onTaken, onLibrary }: Props): ReactNode {
   const { t } = useTranslation();
-  const [permission] = useCameraPermissions({ request: true });
+  const [permission, , recheck] = useCameraPermissions({ request: true });
+  const refused = permission?.granted === false;
+  // The member may be coming back from the system's settings.
+  useEffect(() => {
+    if (refused) return focusManager.subscribe(() => void recheck());
+  }, [refused, recheck]);
   const [state, setState] = useState<'starting' | 'ready' | 'broken'>('starting');
   const camera = useRef<CameraView>(null);
   const shot = useMutation({
@@ -33,7 +38,7 @@ export function Viewfinder({ onTaken, onLibrary }: Props): ReactNode {
     retryDelay: 200,
   });
 
-  if (state === 'broken' || permission?.granted === false) {
+  if (state === 'broken' || refused) {
     const onPhone = Platform.OS !== 'web';
     return (
       <EmptyState

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroll } from '@/components/ui/FormScroll';
 import { Column } from '@/components/ui/Layout';
-import { ScrollerContext } from '@/components/ui/Reorderable';
 import { useDesk } from '@/hooks/useDesk';
 import { colors, readable, space } from '@/theme/tokens';
 import { Header, type HeaderProps } from './Header';
@@ -18,7 +17,6 @@ interface Props extends HeaderProps {
 
 export function Screen({ children, footer, fixed, ...header }: Props): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const scroller = useAnimatedRef<ScrollView>();
   const aboveTabBar = !useDesk() && header.tab;
   const safe = {
     paddingTop: top,
@@ -34,14 +32,9 @@ export function Screen({ children, footer, fixed, ...header }: Props): ReactNode
           {children}
         </Column>
       ) : (
-        <ScrollView
-          ref={scroller}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[readable, styles.scrolling]}
-        >
-          <ScrollerContext value={scroller}>{children}</ScrollerContext>
-        </ScrollView>
+        <FormScroll tabIndex={0} contentContainerStyle={[readable, styles.scrolling]}>
+          {children}
+        </FormScroll>
       )}
       {footer && (
         <Column gap="sm" style={[readable, styles.footer]}>

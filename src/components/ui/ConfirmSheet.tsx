@@ -33,7 +33,7 @@ export function ConfirmSheet({
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={buttons}>
+    <Sheet topmost title={title} onClose={onClose} footer={buttons}>
       <Text>{message}</Text>
       <Failure error={action.error} />
     </Sheet>

@@ -59,6 +59,7 @@ function PhoneDateField({ mode = 'date', value, onChange, ...field }: DateFieldP
             mode={mode}
             display="spinner"
             themeVariant="light"
+            style={{ alignSelf: 'center' }}
             value={spinning}
             onValueChange={(_, date) => setSpinning(date)}
           />

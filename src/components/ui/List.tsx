@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { colors, radius, space } from '@/theme/tokens';
 
@@ -68,6 +68,8 @@ export function List<T extends { id: string }>({
       contentContainerStyle={styles.below}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // A browser would also take the jump to the top, after a keystroke, for a drag.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
     />
   );
 }

@@ -48,6 +48,8 @@ export function NumberField({
   return (
     <TextField
       inputMode="decimal"
+      // An iPhone's keypad has no return key. This adds one, named for what it does.
+      inputAccessoryViewButtonLabel={t(field.onSubmitEditing ? 'common.save' : 'common.done')}
       selectTextOnFocus={!signed}
       before={
         signed && (

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, space } from '@/theme/tokens';
+import { textGrowth } from '@/theme/type';
 import { fieldStyles } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -21,6 +22,7 @@ export function SearchField({ value, onChange, autoFocus }: Props): ReactNode {
       <TextInput
         aria-label={t('common.search')}
         placeholder={t('common.search')}
+        maxFontSizeMultiplier={textGrowth.mostInFields}
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDesk } from '@/hooks/useDesk';
 import { colors, outline, radius, sizes, space } from '@/theme/tokens';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
+import { Layer, type LayerProps } from './Layer';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
 
-export interface SheetProps {
-  title: string;
-  onClose(): void;
-  children: ReactNode;
+export interface SheetProps extends LayerProps {
   /** Stays in view under the content. */
   footer?: ReactNode;
   /** Tall, for content that scrolls itself. */
@@ -19,21 +18,19 @@ export interface SheetProps {
 }
 
 /** An outlined bottom sheet, and a dialog at a desk. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, children, footer, fixed }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, children, footer, fixed, topmost }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const desk = useDesk();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, desk && styles.centred]}>
+    <Layer {...{ title, onClose, topmost }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[styles.scrim, desk && styles.centred]}
+      >
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             fixed && styles.tall,
@@ -49,9 +46,7 @@ export function Sheet({ title, onClose, children, footer, fixed }: SheetProps): 
           {fixed ? (
             <View style={[styles.content, styles.filling]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
           )}
           {footer && (
             <Column gap="sm" style={styles.footer}>
@@ -61,7 +56,7 @@ export function Sheet({ title, onClose, children, footer, fixed }: SheetProps): 
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

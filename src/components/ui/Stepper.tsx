@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { radius } from '@/theme/tokens';
-import { fonts, textStyles } from '@/theme/type';
+import { fonts, textGrowth, textStyles } from '@/theme/type';
 import { Field, fieldStyles, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 
@@ -39,6 +39,8 @@ export function Stepper({ value, onChange, least = 1, most, ...field }: StepperP
         <TextInput
           aria-label={label}
           inputMode="numeric"
+          inputAccessoryViewButtonLabel={t('common.done')}
+          maxFontSizeMultiplier={textGrowth.mostInFields}
           selectTextOnFocus
           value={typed ?? String(value)}
           onChangeText={type}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { tones, type Tone } from '@/theme/tokens';
-import { textStyles, type TextKind } from '@/theme/type';
+import { textGrowth, textStyles, type TextKind } from '@/theme/type';
 
 interface Props extends TextProps {
   children: ReactNode;
@@ -24,6 +24,10 @@ export function Text({
   const look = { color: tones[tone].text, textAlign: align };
   return (
     <PaperText
+      maxFontSizeMultiplier={Math.min(
+        textGrowth.most,
+        textGrowth.largestSize / textStyles[kind].fontSize,
+      )}
       style={[styles.text, textStyles[kind], look, grow && styles.grow, style]}
       {...rest}
     />

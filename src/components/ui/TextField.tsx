@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, space } from '@/theme/tokens';
+import { textGrowth } from '@/theme/type';
 import { Field, fieldStyles, type FieldProps } from './Field';
 import { Text } from './Text';
 
@@ -57,6 +58,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
+          maxFontSizeMultiplier={textGrowth.mostInFields}
           placeholderTextColor={colors.muted}
           autoComplete="off"
           style={[fieldStyles.input, input.multiline && styles.tall, style]}
