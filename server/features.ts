@@ -1,14 +1,19 @@
 import type { Contract } from '@brunoise/core/contract/index';
-import { accountJobs, accountRoutes } from './auth/routes';
-import { floorJobs, floorRoutes } from './floor/routes';
+import { mailCode } from './auth/enrolments';
+import { answerCodeRequest } from './auth/recovery';
+import { authRoutes } from './auth/routes';
+import { floorRoutes } from './floor/routes';
+import { freezeWasteCost } from './floor/waste/cost';
 import { haccpRoutes } from './haccp/routes';
 import type { Handlers } from './http/handlers';
 import { importJobs, importRoutes } from './imports/routes';
 import { ingredientRoutes } from './ingredients/routes';
 import type { Job } from './jobs/job';
+import { sendMail } from './mail/outbox';
 import { marginRoutes } from './margins/routes';
 import { clearUnusedFile } from './media/clearing';
 import { mediaRoutes } from './media/routes';
+import { staffRoutes } from './members/routes';
 import { organizationRoutes } from './organizations/routes';
 import { turnPrices } from './prices/turning';
 import { priceRoutes } from './prices/routes';
@@ -19,7 +24,8 @@ import { systemRoutes } from './system/routes';
 
 export const handlers: Handlers<Contract> = {
   ...systemRoutes,
-  ...accountRoutes,
+  ...authRoutes,
+  ...staffRoutes,
   ...organizationRoutes,
   ...mediaRoutes,
   ...ingredientRoutes,
@@ -36,7 +42,9 @@ export const handlers: Handlers<Contract> = {
 export const jobs: Job<unknown>[] = [
   turnPrices,
   clearUnusedFile,
-  ...accountJobs,
+  sendMail,
+  mailCode,
+  answerCodeRequest,
   ...importJobs,
-  ...floorJobs,
+  freezeWasteCost,
 ];

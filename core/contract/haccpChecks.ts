@@ -7,7 +7,7 @@ import { celsius, taskTerms } from './haccpTasks';
 import { pageOf, pageQuery } from './paging';
 import { csvQuery } from './recipeSheets';
 
-export const LONGEST_PERIOD_DAYS = 366;
+const LONGEST_PERIOD_DAYS = 366;
 /** How far ahead a phone is given its checks, and so how long it can sign them off offline. */
 export const DAYS_AHEAD = 7;
 

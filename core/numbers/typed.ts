@@ -3,7 +3,7 @@ import { exact, ZERO, type Exact } from './exact';
 export type DecimalMark = '.' | ',';
 
 /** What a text means under each decimal mark; null where it is no number under that mark. */
-export type Readings = Record<DecimalMark, Exact | null>;
+type Readings = Record<DecimalMark, Exact | null>;
 
 const LONGEST_NUMBER = 40;
 const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
@@ -32,7 +32,7 @@ function readUnsigned(text: string, mark: DecimalMark): Exact | null {
 }
 
 /** Reads a number as people type it: `1,5`, `1.234,50`, `1 250`, `1/2`, `1½`, `−18`. */
-export function readNumber(text: string): Readings {
+function readNumber(text: string): Readings {
   const tidied = tidy(text);
   const unsigned = tidied.length > LONGEST_NUMBER ? '' : tidied.replace(/^[-+] ?/, '');
   const read = (mark: DecimalMark): Exact | null => {

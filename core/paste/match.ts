@@ -4,8 +4,6 @@ import { nameKey, nameWords } from './names';
 import { createSimilarNames } from './similar';
 import { ownUnit, unitFor, type Measurable } from './units';
 
-export { unitFor };
-
 export type Matchable = Measurable & { name: string };
 
 /** A sure match carries the line's unit and note as they read for that item. */

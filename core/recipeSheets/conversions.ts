@@ -1,7 +1,7 @@
 import { byId } from '../collections';
 import type { Recipe } from '../contract/recipes';
 import type { Book, BookRecipe } from '../costing/book';
-import { batchAmount } from '../costing/line';
+import { batchAmount, itemOf } from '../costing/line';
 import type { SheetRecipe } from './checks';
 import { quote, type Findings } from './findings';
 import type { IngredientTarget } from './targets';
@@ -15,7 +15,7 @@ export function warnOfUnknownUnits(
   const warned = new Set<string>();
   for (const { lines } of sheet.filter(({ id }) => !book.costOf(id).complete)) {
     for (const line of lines) {
-      const id = line.ingredient_id ?? line.sub_recipe_id ?? '';
+      const id = itemOf(line);
       const item = book.ingredients.get(id) ?? book.recipes.get(id);
       if (!item || warned.has(id + line.unit) || book.costLine(line).gap !== 'conversion') continue;
       warned.add(id + line.unit);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { positiveDecimal } from '../contract/fields';
 import { recipeInput, type Recipe, type RecipeInput } from '../contract/recipes';
 import type { CostingSettings } from '../contract/settings';
+import { itemOf } from '../costing/line';
 import type { MenuTerms } from '../costing/menuTerms';
 import { exact, toDecimal, toRounded } from '../numbers/exact';
 import { isRecipeUnit } from '../units/standard';
@@ -70,7 +71,7 @@ export function draftOf(recipe: Recipe, settings: CostingSettings, pantry: Pantr
     ...(vatSettled && { price_includes_vat, vat_pct }),
     lines: recipe.lines.map((line) => ({
       ...line,
-      name: pantry.find(line.ingredient_id ?? line.sub_recipe_id ?? '')?.name ?? '',
+      name: pantry.find(itemOf(line))?.name ?? '',
       candidates: [],
       doubt: null,
     })),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Location, Member } from '@brunoise/core/contract/identity';
 import type { Role } from '@brunoise/core/roles';
+import { DAY_MS } from '@brunoise/core/schedule/dates';
 import { addMember } from '@brunoise/server/members/add';
 import { foundOrganization } from '@brunoise/server/organizations/found';
 import type { Services } from '@brunoise/server/services';
@@ -14,8 +15,6 @@ export interface DemoKitchen {
   /** Runs the real services as one of the members would have at that time. */
   as<T>(role: Role, when: Date, task: (work: Work) => Promise<T>): Promise<T>;
 }
-
-const DAY_MS = 24 * 3600 * 1000;
 
 export function foundDemoKitchen(services: Services): Promise<DemoKitchen> {
   const orgId = randomUUID();

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@brunoise/core/contract/errors';
 import { PASSKEY_REFUSED, type Challenged } from '@brunoise/core/contract/webauthn';
+import { MINUTE_MS } from '@brunoise/core/schedule/dates';
 import { rows } from '../db/sql';
 import type { Services } from '../services';
 
-export const CHALLENGE_MS = 5 * 60 * 1000;
+export const CHALLENGE_MS = 5 * MINUTE_MS;
 
 /** What a challenge was given for. It is good for nothing else. */
 type Purpose =

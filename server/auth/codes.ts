@@ -1,6 +1,7 @@
 import { hash, randomInt, randomUUID } from 'node:crypto';
 import { Refusal } from '@brunoise/core/contract/errors';
 import type { CodeInput } from '@brunoise/core/contract/signIn';
+import { DAY_MS, MINUTE_MS } from '@brunoise/core/schedule/dates';
 import { rows } from '../db/sql';
 import type { Services } from '../services';
 import type { Work } from '../work';
@@ -11,7 +12,7 @@ const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 /** 75 bits. */
 const SHAPE = 'XXXXX-XXXXX-XXXXX';
 const WRONG_TRIES = 5;
-const LIFETIME_MS = { invite: 7 * 24 * 3600 * 1000, recovery: 15 * 60 * 1000 };
+const LIFETIME_MS = { invite: 7 * DAY_MS, recovery: 15 * MINUTE_MS };
 
 /** Forgives case, spaces, dashes, and an O, I or L typed for a digit. */
 function hashOf(code: string): string {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@brunoise/core/schedule/dates';
 import { MoreThan } from 'typeorm';
 import { rows } from '../db/sql';
 import { enqueue, type Job } from '../jobs/job';
@@ -9,7 +10,6 @@ import { openEnrolment } from './enrolments';
 import { Enrolments } from './entities';
 
 const CODES_AN_HOUR = 3;
-const HOUR_MS = 3600 * 1000;
 const NO_ORGANIZATION = '00000000-0000-0000-0000-000000000000';
 
 async function offerRecovery(work: Work, email: string): Promise<void> {

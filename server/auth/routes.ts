@@ -1,16 +1,12 @@
-import type { accountCalls } from '@brunoise/core/contract/accounts';
+import type { profileCalls } from '@brunoise/core/contract/profile';
+import type { signInCalls } from '@brunoise/core/contract/signIn';
 import type { Handlers } from '../http/handlers';
-import type { Job } from '../jobs/job';
-import { sendMail } from '../mail/outbox';
-import { staffRoutes } from '../members/routes';
-import { locationRoutes } from '../organizations/routes';
-import { mailCode } from './enrolments';
 import { addPasskey, beginPasskey, listPasskeys, removePasskey } from './passkeys';
-import { answerCodeRequest, requestCode } from './recovery';
+import { requestCode } from './recovery';
 import { endSession, listSessions } from './sessions';
 import { beginEnrolment, beginSignIn, finishEnrolment, finishSignIn } from './signIn';
 
-export const accountRoutes: Handlers<typeof accountCalls> = {
+export const authRoutes: Handlers<typeof signInCalls & typeof profileCalls> = {
   requestCode: ({ services }, { body }) => requestCode(services, body.email).then(() => ({})),
   beginEnrolment: (visit, { body }) => beginEnrolment(visit, body),
   finishEnrolment: (visit, { body }) => finishEnrolment(visit, body),
@@ -25,9 +21,4 @@ export const accountRoutes: Handlers<typeof accountCalls> = {
     removePasskey(work, work.member.id, params.id).then(() => ({})),
   listMySessions: (work, { query }) => listSessions(work, query),
   endMySession: (work, { params }) => endSession(work, params.id).then(() => ({})),
-
-  ...staffRoutes,
-  ...locationRoutes,
 };
-
-export const accountJobs: Job<unknown>[] = [mailCode, sendMail, answerCodeRequest];

@@ -3,6 +3,7 @@ import { notFound } from '@brunoise/core/contract/errors';
 import type { Member } from '@brunoise/core/contract/identity';
 import type { Page, PageQuery } from '@brunoise/core/contract/paging';
 import type { DeviceSession } from '@brunoise/core/contract/profile';
+import { DAY_MS } from '@brunoise/core/schedule/dates';
 import { LessThanOrEqual } from 'typeorm';
 import { listPage } from '../db/paging';
 import { rows } from '../db/sql';
@@ -11,7 +12,7 @@ import type { Services } from '../services';
 import type { Work } from '../work';
 import { Sessions } from './entities';
 
-const IDLE_MS = 30 * 24 * 3600 * 1000;
+const IDLE_MS = 30 * DAY_MS;
 
 export interface Session {
   sessionId: string;

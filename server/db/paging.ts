@@ -1,4 +1,4 @@
-import { invalid } from '@brunoise/core/contract/errors';
+import { invalid, type Refusal } from '@brunoise/core/contract/errors';
 import type { Page, PageQuery } from '@brunoise/core/contract/paging';
 import type { EntityManager } from 'typeorm';
 import { z } from 'zod';
@@ -13,12 +13,16 @@ export interface Listing<T> {
   descending?: boolean;
 }
 
+export function badCursor(): Refusal {
+  return invalid('Use the next_cursor of the page before.', 'cursor');
+}
+
 function readCursor(cursor: string, length: number): string[] {
   try {
     const values: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
     return z.array(z.string()).length(length).parse(values);
   } catch {
-    throw invalid('Use the next_cursor of the page before.', 'cursor');
+    throw badCursor();
   }
 }
 

@@ -16,6 +16,11 @@ export async function oneRow<T>(
   return row;
 }
 
+/** Waits for the lock of this name, and holds it until the transaction ends. */
+export async function takeLock(db: EntityManager, name: string): Promise<void> {
+  await db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
+}
+
 const ROWS_PER_STATEMENT = 5000;
 
 /**

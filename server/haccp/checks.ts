@@ -1,5 +1,4 @@
 import { groupBy } from '@brunoise/core/collections';
-import { invalid } from '@brunoise/core/contract/errors';
 import { day } from '@brunoise/core/contract/fields';
 import type { Check, Period } from '@brunoise/core/contract/haccpChecks';
 import type { Page, PageQuery } from '@brunoise/core/contract/paging';
@@ -7,6 +6,7 @@ import { eachDate } from '@brunoise/core/schedule/dates';
 import { occurrencesOn, type Occurrence } from '@brunoise/core/schedule/occurrences';
 import { checkKey, judge } from '@brunoise/core/schedule/status';
 import { createTimetable } from '../days/timetable';
+import { badCursor } from '../db/paging';
 import { rows } from '../db/sql';
 import type { Work } from '../work';
 import type { StoredRecord, TaskVersion } from './entities';
@@ -79,8 +79,7 @@ export async function listChecks(
 ): Promise<Page<Check>> {
   const after = cursor ? Buffer.from(cursor, 'base64url').toString() : from;
   const resumeOn = after.slice(0, from.length);
-  if (!day.safeParse(resumeOn).success)
-    throw invalid('Use the next_cursor of the page before.', 'cursor');
+  if (!day.safeParse(resumeOn).success) throw badCursor();
 
   const found: Check[] = [];
   const rest = { from: resumeOn > from ? resumeOn : from, to };

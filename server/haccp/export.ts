@@ -11,30 +11,25 @@ import { checksByDay } from './checks';
 
 type Column = (check: Check, record?: HaccpRecord) => Cell | undefined;
 
-function yesOrNo(value: boolean | null | undefined): Cell {
-  if (value === null || value === undefined) return null;
-  return value ? 'yes' : 'no';
-}
-
 function columnsAt(location: Location, local: (instant: string) => string): Record<string, Column> {
   return {
     day: (check) => check.date,
     due: (check) => local(check.due_at),
     task: (check, record) => (record ?? check).name,
     status: (check) => check.status,
-    answer: (_, record) => yesOrNo(record?.value_bool),
+    answer: (_, record) => record?.value_bool,
     'temperature °C': (_, record) => record && { decimal: record.value_c },
     'lowest °C': (check, record) => ({ decimal: (record ?? check).min_c }),
     'highest °C': (check, record) => ({ decimal: (record ?? check).max_c }),
-    'in range': (_, record) => yesOrNo(record?.in_range),
+    'in range': (_, record) => record?.in_range,
     'corrective action': (_, record) => record?.corrective_note,
     note: (_, record) => record?.note,
     'signed by': (_, record) => record?.signed_by_name,
     signed: (_, record) => record && local(record.signed_at),
     received: (_, record) => record && local(record.received_at),
-    photo: (_, record) => record && yesOrNo(record.photo_key !== null),
+    photo: (_, record) => record && record.photo_key !== null,
     'corrected later': ({ records }, record) =>
-      record && yesOrNo(!standingRecords(records).includes(record)),
+      record && !standingRecords(records).includes(record),
     'sign-off': (_, record) => record?.id,
     'corrects sign-off': (_, record) => record?.corrects_id,
     location: () => location.name,

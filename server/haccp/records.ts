@@ -14,6 +14,7 @@ import { isInRange, signOffRules } from '@brunoise/core/schedule/signOff';
 import { checkKey, statusAt } from '@brunoise/core/schedule/status';
 import { dayOf, dayStart } from '../days/locationDay';
 import { createTimetable } from '../days/timetable';
+import { takeLock } from '../db/sql';
 import { attachPhoto } from '../media/service';
 import type { Work } from '../work';
 import { HaccpRecords, type StoredRecord, type TaskVersion } from './entities';
@@ -124,9 +125,7 @@ export async function signOff(
   input: SignOffInput,
 ): Promise<HaccpRecord & { status: CheckStatus }> {
   // A replay can arrive while the first is still being stored.
-  await work.db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    work.orgId + input.id,
-  ]);
+  await takeLock(work.db, work.orgId + input.id);
   const earlier = await findRecord(work, input.id);
   if (earlier && !isReplay(earlier, input, work.member))
     throw new Refusal(409, 'signed_already', 'A sign-off cannot be changed. Add a correction.');

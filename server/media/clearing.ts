@@ -1,9 +1,10 @@
+import { DAY_MS } from '@brunoise/core/schedule/dates';
 import { enqueue, type Job } from '../jobs/job';
 import type { Work } from '../work';
 import { Files } from './entities';
 
 /** Long enough for a draft or a phone's queue to come back for its photo. */
-const KEPT_MS = 90 * 24 * 3600 * 1000;
+const KEPT_MS = 90 * DAY_MS;
 
 export const clearUnusedFile: Job<{ key: string }> = {
   name: 'clear-unused-file',

@@ -1,4 +1,5 @@
 import { notFound } from '@brunoise/core/contract/errors';
+import { takeLock } from '../db/sql';
 import type { Work } from '../work';
 import { Members, type MemberRecord } from './entities';
 
@@ -7,7 +8,7 @@ import { Members, type MemberRecord } from './entities';
  * two managers could demote each other, or a sign-in slip past a deactivation.
  */
 export async function lockAccounts({ db, orgId }: Work): Promise<void> {
-  await db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`accounts:${orgId}`]);
+  await takeLock(db, `accounts:${orgId}`);
 }
 
 export async function findMember({ db }: Work, id: string): Promise<MemberRecord> {

@@ -7,13 +7,13 @@ import { createLocation, listLocations, updateLocation } from './locations';
 import { getSettings, updateSettings } from './settings';
 import { timeZoneNames } from './timeZones';
 
-export const organizationRoutes: Handlers<typeof identityCalls & typeof settingsCalls> = {
+export const organizationRoutes: Handlers<
+  typeof identityCalls & typeof settingsCalls & typeof locationCalls
+> = {
   getMe: (work) => identityOf(work, work.member),
   getSettings: (work) => getSettings(work),
   updateSettings: (work, { body }) => updateSettings(work, body),
-};
 
-export const locationRoutes: Handlers<typeof locationCalls> = {
   listLocations: (work, { query }) => listLocations(work, query),
   createLocation: (work, { body }) => createLocation(work, body),
   updateLocation: (work, { params, body }) => updateLocation(work, params.id, body),

@@ -35,8 +35,6 @@ const COLUMNS: Column[] = [
 
 type Cells = Partial<Record<Column, Cell>>;
 
-const yesOrNo = (flag: boolean): string => (flag ? 'yes' : 'no');
-
 /** A name for each recipe. A sheet would run two of one name together, so the second is numbered. */
 function distinctNames(recipes: readonly Recipe[]): Map<string, string> {
   const taken = new Set(recipes.map(({ name }) => sheetKey(name)));
@@ -63,7 +61,7 @@ function ownCells(recipe: Recipe, mark: DecimalMark): Cells {
     ...(recipe.selling_price && {
       price: { decimal: recipe.selling_price },
       vat_pct: percent(recipe.vat_pct),
-      price_includes_vat: yesOrNo(recipe.price_includes_vat),
+      price_includes_vat: recipe.price_includes_vat,
     }),
     target_margin_pct: recipe.type === 'dish' ? percent(recipe.target_margin_pct) : null,
     grams_per_piece: { decimal: recipe.grams_per_piece },
@@ -75,7 +73,7 @@ function ownCells(recipe: Recipe, mark: DecimalMark): Cells {
     total_cost: { decimal: recipe.total_cost },
     cost_per_portion: { decimal: recipe.cost_per_portion },
     margin_pct: { decimal: recipe.margin_pct },
-    complete: yesOrNo(recipe.complete),
+    complete: recipe.complete,
   };
 }
 
@@ -95,7 +93,7 @@ export async function exportRecipes(work: Work, mark: DecimalMark): Promise<Down
       line_type: ingredient ? 'ingredient' : 'recipe',
       quantity: { decimal: line.qty },
       unit: line.unit,
-      as_bought: ingredient && yesOrNo(line.as_bought),
+      as_bought: ingredient && line.as_bought,
       note: line.note,
       line_cost: gap ? null : { decimal: toDecimal(cost) },
     };

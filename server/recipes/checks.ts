@@ -1,6 +1,7 @@
 import { byId, distinct, groupBy } from '@brunoise/core/collections';
 import { invalid, Refusal } from '@brunoise/core/contract/errors';
 import type { RecipeInput } from '@brunoise/core/contract/recipes';
+import { itemOf } from '@brunoise/core/costing/line';
 import { describeNestingFault, findNestingFault } from '@brunoise/core/costing/nesting';
 import { Any } from 'typeorm';
 import { rows } from '../db/sql';
@@ -24,7 +25,7 @@ export async function checkLineTargets(work: Work, recipes: readonly RecipeInput
   );
   for (const recipe of recipes) {
     recipe.lines.forEach((line, index) => {
-      const target = targets.get(line.ingredient_id ?? line.sub_recipe_id ?? '');
+      const target = targets.get(itemOf(line));
       if (target && !target.archived) return;
       const message = target
         ? `${target.name} is archived. Restore it, or remove its line.`

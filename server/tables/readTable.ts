@@ -3,8 +3,6 @@ import { readCsv } from './readCsv';
 import { readWorkbook } from './readWorkbook';
 import { MOST_COLUMNS, tooManyColumns, tooManyRows, type HeaderScore, type Table } from './table';
 
-export type { HeaderScore, Table, TableRow } from './table';
-
 const ZIP = '504b0304';
 /** The container of an old .xls, and of an .xlsx with a password. */
 const COMPOUND_FILE = 'd0cf11e0';

@@ -3,7 +3,7 @@ import { LIKE_A_FORMULA } from '@brunoise/core/recipeSheets/formulas';
 import Papa from 'papaparse';
 import type { Download } from '../http/handlers';
 
-export type Cell = string | number | null | { decimal: string | null };
+export type Cell = string | number | boolean | null | { decimal: string | null };
 
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -15,6 +15,7 @@ export function spellDecimal(decimal: string, mark: DecimalMark): string {
 
 function spell(cell: Cell, mark: DecimalMark): string | null {
   if (cell === null || typeof cell === 'string') return cell;
+  if (typeof cell === 'boolean') return cell ? 'yes' : 'no';
   return spellDecimal(typeof cell === 'number' ? String(cell) : (cell.decimal ?? ''), mark);
 }
 

@@ -26,7 +26,7 @@ export interface Header {
 const REACH = 3;
 const ROWS_LOOKED_AT = 40;
 
-export function hasMoney({ words }: Line): boolean {
+function hasMoney({ words }: Line): boolean {
   return words.some(({ text }) => isMoney(text));
 }
 

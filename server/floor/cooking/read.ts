@@ -1,6 +1,7 @@
 import { byId, distinct } from '@brunoise/core/collections';
 import type { Cooking } from '@brunoise/core/contract/cooking';
 import { notFound } from '@brunoise/core/contract/errors';
+import { itemOf } from '@brunoise/core/costing/line';
 import { Any } from 'typeorm';
 import { rows } from '../../db/sql';
 import { Recipes } from '../../recipes/entities';
@@ -19,7 +20,10 @@ export async function findCookingRecipes(
       work.db,
       `SELECT id, name FROM ingredients WHERE id = ANY ($1)
        UNION ALL SELECT id, name FROM recipes WHERE id = ANY ($2)`,
-      [distinct(used.map((line) => line.ingredient_id)), distinct(used.map((line) => line.sub_recipe_id))],
+      [
+        distinct(used.map((line) => line.ingredient_id)),
+        distinct(used.map((line) => line.sub_recipe_id)),
+      ],
     ),
   );
   const recipes = await work.db.findBy(Recipes, { id: Any(ids) });
@@ -27,7 +31,7 @@ export async function findCookingRecipes(
     ...recipe,
     lines: (lines.get(recipe.id) ?? []).map((line) => ({
       ...line,
-      name: named.get(line.ingredient_id ?? line.sub_recipe_id ?? '')?.name ?? '',
+      name: named.get(itemOf(line))?.name ?? '',
     })),
   }));
 }

@@ -5,7 +5,7 @@ import type { MiseCopy, MiseItem, MiseList, MisePlan } from '@brunoise/core/cont
 import type { Page } from '@brunoise/core/contract/paging';
 import { LIMITS } from '@brunoise/core/limits';
 import { ArrayContains } from 'typeorm';
-import { oneRow, rows } from '../../db/sql';
+import { oneRow, rows, takeLock } from '../../db/sql';
 import { Members } from '../../members/entities';
 import { Recipes } from '../../recipes/entities';
 import type { Work } from '../../work';
@@ -16,7 +16,7 @@ import { workplace } from '../../organizations/identity';
 /** Makes other planners of a day's list wait for this transaction, and gives its last position. */
 async function lockList(work: Work, { location_id, date }: MiseList): Promise<number> {
   await workplace(work, location_id);
-  await work.db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`mise ${location_id} ${date}`]);
+  await takeLock(work.db, `mise ${location_id} ${date}`);
   const { last } = await oneRow<{ last: number | null }>(
     work.db,
     'SELECT max(position) AS last FROM mise_items WHERE location_id = $1 AND date = $2',
@@ -25,7 +25,11 @@ async function lockList(work: Work, { location_id, date }: MiseList): Promise<nu
   return last ?? 0;
 }
 
-async function checkPlan(work: Work, locationId: string, { recipe_id, assignee_id }: MisePlan): Promise<void> {
+async function checkPlan(
+  work: Work,
+  locationId: string,
+  { recipe_id, assignee_id }: MisePlan,
+): Promise<void> {
   if (recipe_id && !(await work.db.existsBy(Recipes, { id: recipe_id }))) throw notFound('recipe');
   const working = { active: true, location_ids: ArrayContains([locationId]) };
   if (assignee_id && !(await work.db.existsBy(Members, { id: assignee_id, ...working }))) {
@@ -57,7 +61,11 @@ export async function deleteMiseItem(work: Work, id: string): Promise<Removal> {
   return { id, archived: false };
 }
 
-export async function orderMiseItems(work: Work, list: MiseList, ids: string[]): Promise<Page<MiseItem>> {
+export async function orderMiseItems(
+  work: Work,
+  list: MiseList,
+  ids: string[],
+): Promise<Page<MiseItem>> {
   await lockList(work, list);
   const places = Object.fromEntries(ids.map((id, index) => [id, index]));
   await work.db.query(
