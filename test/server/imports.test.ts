@@ -3,7 +3,8 @@ import { extractText } from '@brunoise/server/documents/extractText';
 import { databaseFileStore } from '@brunoise/server/media/fileStore';
 import { pino } from 'pino';
 import { describe, expect, test, vi } from 'vitest';
-import { dish, enterBook, ingredient, setPrice } from '../support/book';
+import { setPrice } from '../support/book';
+import { createImportKitchen } from '../support/importKitchen';
 import { importFile, invoice, linesOf, priceList, stock, untilRead } from '../support/imports';
 import { createKitchen } from '../support/kitchen';
 import { useTestServer } from '../support/server';
@@ -16,35 +17,7 @@ vi.mock('@brunoise/server/documents/readDocument', () => ({
 const files = { ...databaseFileStore, get: vi.fn(databaseFileStore.get) };
 const server = useTestServer({ files, log: pino({ level: 'silent' }) });
 
-/** Butter is bought from Valley Dairy as 0071, at 12.00 a kg. */
-async function open(...others) {
-  const kitchen = await createKitchen(server);
-  const { chef } = kitchen;
-  const toast = dish('Toast', [{ ingredient: 'Butter', qty: '100', unit: 'g' }]);
-  const book = await enterBook(chef, {
-    ingredients: ['Butter', ...others].map((name) => ingredient(name)),
-    recipes: [{ ...toast, selling_price: '5' }],
-  });
-  const dairy = await chef.createSupplier({ body: { name: 'Valley Dairy' } });
-  await stock(chef, dairy, book.Butter, '0071', '12.00');
-  return {
-    ...kitchen,
-    book,
-    dairy,
-    async read(text, more = { supplier_id: dairy.id }) {
-      const document = await importFile(chef, text, more);
-      return { ...document, lines: await linesOf(chef, document) };
-    },
-    patch: ({ id, document_id }, body) =>
-      chef.updateImportLine({ params: { id: document_id, line_id: id }, body }),
-    apply: (params) => chef.applyImport({ params, body: {} }),
-    priceOf: async (name) =>
-      (await chef.listIngredients({})).items.find((item) => item.name === name)
-        .current_price_per_base,
-    ledger: async (name) => (await chef.listPrices({ params: book[name] })).items,
-  };
-}
-
+const open = (...ingredients) => createImportKitchen(server, ingredients);
 const verdicts = (lines) => lines.map((line) => [line.decision, ...line.reasons].join(' '));
 const refused = (call, status) => expect(call).rejects.toMatchObject({ status });
 const asInvoice = { kind: 'invoice' };
