@@ -1,4 +1,4 @@
-import { exact, HUNDRED, type Exact } from '../numbers/exact';
+import { exact, HUNDRED, uncut, type Exact } from '../numbers/exact';
 import { conversion, type Measures, type RecipeMeasures } from '../units/convert';
 import { isNamedUnit, type BaseUnit } from '../units/standard';
 
@@ -34,19 +34,19 @@ export function pricePerBase(
   ingredient: Omit<MeasuredIngredient, 'yield_pct'>,
 ): Exact | null {
   const size = conversion(pack.unit, ingredient.base_unit, ingredient);
-  return size && exact(pack.price).div(size.mul(pack.qty));
+  return size && exact(pack.price).div(size.mul(uncut(pack.qty)));
 }
 
 /** The base units that must be bought for a line, trim included. */
 export function boughtAmount(line: Line, ingredient: MeasuredIngredient): Exact | null {
-  const usable = conversion(line.unit, ingredient.base_unit, ingredient)?.mul(line.qty);
+  const usable = conversion(line.unit, ingredient.base_unit, ingredient)?.mul(uncut(line.qty));
   if (!usable || line.as_bought || ingredient.yield_pct === '100') return usable ?? null;
-  return usable.mul(HUNDRED).div(ingredient.yield_pct);
+  return usable.mul(HUNDRED).div(uncut(ingredient.yield_pct));
 }
 
 /** The batches of a recipe that a line takes. */
 export function batchAmount(line: Line, recipe: RecipeMeasures): Exact | null {
-  return conversion(line.unit, 'batch', recipe)?.mul(line.qty) ?? null;
+  return conversion(line.unit, 'batch', recipe)?.mul(uncut(line.qty)) ?? null;
 }
 
 /** Whether a line must ask "whole or trimmed?", so that one whole fish is not charged as two. */

@@ -1,4 +1,4 @@
-import { exact, toDecimal } from '../numbers/exact';
+import { toDecimal, uncut } from '../numbers/exact';
 import {
   conversion,
   convertibleUnits,
@@ -40,9 +40,9 @@ export function withAnswer<T extends Measures | RecipeMeasures>(
   { qty, unit }: { qty: string; unit: string },
 ): T {
   if (question.unit === 'portion' && 'portions' in item) {
-    return { ...item, yield_qty: toDecimal(exact(qty).mul(item.portions)), yield_unit: unit };
+    return { ...item, yield_qty: toDecimal(uncut(qty).mul(item.portions)), yield_unit: unit };
   }
-  const grams = conversion(unit, 'g', item)?.mul(qty);
+  const grams = conversion(unit, 'g', item)?.mul(uncut(qty));
   if (grams && question.unit === 'piece') return { ...item, grams_per_piece: toDecimal(grams) };
   if (grams && question.unit === 'l') return { ...item, grams_per_ml: toDecimal(grams.div(1000)) };
   return {

@@ -56,6 +56,17 @@ export function toDecimal(value: Exact): string {
   return text.replace(/\.?0{1,12}$/, '');
 }
 
+/**
+ * The simple fraction that a decimal was cut from, or else the decimal itself. So a typed 1/3, or
+ * a batch scaled by a third, stays exact although it is stored as 0.333333333333.
+ */
+export function uncut(decimal: string, largestDenominator = 10_000): Exact {
+  const value = exact(decimal);
+  if (!/\.\d{8}/.test(decimal)) return value;
+  const simple = value.simplify(10 ** -DECIMAL_PLACES);
+  return simple.d <= largestDenominator && toDecimal(simple) === decimal ? simple : value;
+}
+
 export function toDecimalOrNull(value: Exact | null | undefined): string | null {
   return value ? toDecimal(value) : null;
 }

@@ -1,4 +1,4 @@
-import { DECIMAL_PLACES, exact, isZero, toDecimal, toRounded, type Exact } from './exact';
+import { exact, isZero, toRounded, uncut, type Exact } from './exact';
 import type { DecimalMark } from './typed';
 
 /** An exact value, or a decimal or ratio as the API sends it. */
@@ -79,11 +79,8 @@ export function createNumberFormats(locale: string, currency: string): NumberFor
     percent: (value, places = 1) => `${write(value, 'decimal', places, places)}%`,
     signedPercent: (value) => signed(value, (size) => `${number(size, 2)}%`),
     editable(decimal) {
-      const wasCut = decimal.split('.')[1]?.length === DECIMAL_PLACES;
-      const simple = wasCut ? exact(decimal).simplify(1e-6) : null;
-      return simple && toDecimal(simple) === decimal
-        ? simple.toFraction(true)
-        : decimal.replace('.', decimalMark);
+      const value = uncut(decimal);
+      return value.equals(decimal) ? decimal.replace('.', decimalMark) : value.toFraction(true);
     },
   };
 }

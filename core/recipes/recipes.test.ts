@@ -148,7 +148,7 @@ describe('a draft', () => {
   });
 });
 
-test('scaling a batch leaves the cost of a portion alone', () => {
+test('scaling a batch leaves the cost of a portion alone, and scaling back restores it', () => {
   const count = fc.integer({ min: 1, max: 500 });
   fc.assert(
     fc.property(count, count, count, (portions, wanted, grams) => {
@@ -157,9 +157,16 @@ test('scaling a batch leaves the cost of a portion alone', () => {
       const scaled = scaleBatch(recipe, exact(wanted).div(portions));
       const each = (batch) => pantry.book.costLines(batch.lines).total.div(batch.portions);
       expect(scaled).toMatchObject({ portions: wanted, yield_qty: String(wanted) });
-      expect(each(scaled).valueOf()).toBeCloseTo(each(recipe).valueOf(), 12);
+      expect(each(scaled)).toEqual(each(recipe));
+      expect(scaleBatch(scaled, exact(portions).div(wanted))).toEqual(recipe);
     }),
   );
+});
+
+test('a third is exact, in a line and in a yield', () => {
+  expect(toDecimal(lineState(typed('1/3 kg butter'), pantry).cost)).toBe('4');
+  const third = scaleBatch({ ...stock, lines: [] }, exact('1/3'));
+  expect(conversion('l', 'batch', third)).toEqual(exact('3/8'));
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import { decimal } from '../contract/fields';
-import { toDecimal, toRounded, type Exact } from '../numbers/exact';
+import { toDecimal, toRounded, uncut, type Exact } from '../numbers/exact';
 import { isRecipeUnit } from '../units/standard';
 
 export interface Output {
@@ -13,7 +13,7 @@ export function scaleOutput({ yield_qty, yield_unit, portions }: Output, factor:
   const scaled = Math.max(1, Number(toRounded(factor.mul(portions), 0)));
   const counted = yield_unit === 'portion' ? String(scaled) : yield_qty;
   return {
-    yield_qty: isRecipeUnit(yield_unit) ? counted : toDecimal(factor.mul(yield_qty)),
+    yield_qty: isRecipeUnit(yield_unit) ? counted : toDecimal(factor.mul(uncut(yield_qty))),
     yield_unit,
     portions: scaled,
   };
@@ -26,7 +26,7 @@ export function scaleBatch<T extends Output & { lines: { qty: string | null }[] 
 ): T {
   const lines = recipe.lines.map((line) => {
     const qty = decimal.safeParse(line.qty).data;
-    return qty ? { ...line, qty: toDecimal(factor.mul(qty)) } : line;
+    return qty ? { ...line, qty: toDecimal(factor.mul(uncut(qty))) } : line;
   });
   return { ...recipe, ...scaleOutput(recipe, factor), lines };
 }

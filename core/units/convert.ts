@@ -1,5 +1,5 @@
 import { distinct } from '../collections';
-import { exact, ONE, type Exact } from '../numbers/exact';
+import { ONE, uncut, type Exact } from '../numbers/exact';
 import { isRecipeUnit, RECIPE_UNITS, STANDARD_UNITS } from './standard';
 
 export interface NamedUnit {
@@ -30,7 +30,7 @@ interface Definition {
 }
 
 function inGrams(grams: string | null | undefined): Definition | null {
-  return grams ? { size: exact(grams), base: 'g' } : null;
+  return grams ? { size: uncut(grams), base: 'g' } : null;
 }
 
 /** Each unit is defined by at most one other, so the definitions form chains. */
@@ -41,12 +41,12 @@ function definitionOf(unit: string, item: Measured): Definition | null {
   if (isRecipeUnit(unit) && 'portions' in item) {
     if (unit === 'portion') return { size: ONE.div(item.portions), base: 'batch' };
     if (isRecipeUnit(item.yield_unit)) return null;
-    return { size: exact(item.yield_qty), base: item.yield_unit };
+    return { size: uncut(item.yield_qty), base: item.yield_unit };
   }
   const standard = STANDARD_UNITS.get(unit);
   if (standard) return standard;
   const named = item.custom_units?.find(({ name }) => name === unit);
-  return named ? { size: exact(named.qty), base: named.unit } : null;
+  return named ? { size: uncut(named.qty), base: named.unit } : null;
 }
 
 /** One of a unit, expressed in each unit along its chain: 1 bottle, 75 cl, 750 ml. */

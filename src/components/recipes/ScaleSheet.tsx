@@ -1,7 +1,7 @@
 import { positiveDecimal } from '@brunoise/core/contract/fields';
 import type { RecipeType } from '@brunoise/core/contract/recipes';
 import { LIMITS } from '@brunoise/core/limits';
-import { exact, toDecimal, type Exact } from '@brunoise/core/numbers/exact';
+import { exact, toDecimal, uncut, type Exact } from '@brunoise/core/numbers/exact';
 import { scaleOutput, type Output } from '@brunoise/core/recipes/scale';
 import { isRecipeUnit } from '@brunoise/core/units/standard';
 import type { ReactNode } from 'react';
@@ -31,8 +31,8 @@ export function ScaleSheet({ recipe, onScale, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const byPortions = recipe.type === 'dish' || isRecipeUnit(recipe.yield_unit);
-  const now = exact(byPortions ? recipe.portions : recipe.yield_qty);
-  const factorFor = (size: string): Exact => exact(size).div(now);
+  const now = byPortions ? exact(recipe.portions) : uncut(recipe.yield_qty);
+  const factorFor = (size: string): Exact => uncut(size).div(now);
   const newSize = positiveDecimal
     .refine((size) => !byPortions || exact(size).divisible(1), t('recipes.scale.whole'))
     .refine(
