@@ -60,12 +60,13 @@ export const recipeInput = z
     portions: wholeNumber(1, LIMITS.portions),
     selling_price: amount.nullish(),
     price_includes_vat: z.boolean().nullish(),
-    /** Read only when `selling_price` is left out. */
+    /** Counts where `selling_price` is left out or unchanged. */
     selling_price_ex_vat: amount.nullish(),
     vat_pct: vatPct.nullish(),
     target_margin_pct: targetMarginPct.nullish(),
     ...measuresInput,
-    photo_key: id.nullable().default(null),
+    /** Null removes the photo. Left out, it stays. */
+    photo_key: id.nullish(),
     steps: listOf(stepInput, LIMITS.recipeSteps).default([]),
     lines: listOf(lineInput, LIMITS.recipeLines),
   })

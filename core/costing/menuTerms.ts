@@ -1,12 +1,25 @@
 import type { RecipeInput } from '../contract/recipes';
 import type { CostingSettings } from '../contract/settings';
-import type { PricedRecipe } from './earnings';
+import { exact, toDecimal, ZERO } from '../numbers/exact';
+import { priceExVat, type PricedRecipe } from './earnings';
 
 export type MenuTerms = Omit<PricedRecipe, 'portions'>;
 
+/** A script may send back all that it read. Of the two prices, it means the one that it changed. */
+function meansPriceExVat(input: RecipeInput, before: MenuTerms | undefined): boolean {
+  if (input.selling_price === undefined) return true;
+  const read = toDecimal((before && priceExVat(before)) ?? ZERO);
+  const isChanged = (sent: string | null | undefined, held: string): boolean =>
+    !exact(sent ?? held).equals(held);
+  return (
+    isChanged(input.selling_price_ex_vat, read) &&
+    !isChanged(input.selling_price, before?.selling_price ?? '0')
+  );
+}
+
 /**
- * The price, VAT and target that a save stores. What it leaves out stays as it was, or comes
- * from the organization's defaults. VAT is only settled once a dish has a price.
+ * The price, VAT and target that a save stores. VAT or a target that it leaves out stays as it was,
+ * or comes from the organization's defaults. VAT is only settled once a dish has a price.
  */
 export function menuTermsOf(
   input: RecipeInput,
@@ -14,9 +27,9 @@ export function menuTermsOf(
   defaults: CostingSettings,
 ): MenuTerms {
   const priced = before?.selling_price ? before : undefined;
-  const exVat = input.selling_price === undefined ? input.selling_price_ex_vat : null;
+  const exVat = meansPriceExVat(input, before) ? input.selling_price_ex_vat : null;
   return {
-    selling_price: input.type === 'dish' ? (input.selling_price ?? exVat ?? null) : null,
+    selling_price: input.type === 'dish' ? (exVat ?? input.selling_price ?? null) : null,
     price_includes_vat:
       !exVat &&
       (input.price_includes_vat ??

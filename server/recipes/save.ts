@@ -28,9 +28,14 @@ function checkRevision(save: RecipeSave, before: Recipe | undefined): void {
   if (before.archived) throw invalid(`${before.name} is archived. Restore it to change it.`);
 }
 
-async function writeRecipes(work: Work, saves: readonly RecipeSave[]): Promise<void> {
+async function writeRecipes(
+  work: Work,
+  saves: readonly RecipeSave[],
+  before: Map<string, Recipe>,
+): Promise<void> {
   const org_id = work.orgId;
   const records = saves.map(({ lines: _, ...save }) => ({
+    photo_key: before.get(save.id)?.photo_key ?? null,
     ...save,
     org_id,
     yield_qty: save.yield_unit === 'portion' ? String(save.portions) : save.yield_qty,
@@ -90,7 +95,7 @@ export async function saveRecipes(work: Work, saves: readonly RecipeSave[]): Pro
     if (save.photo_key && save.photo_key !== old?.photo_key)
       await attachPhoto(work, save.photo_key, 'everyone');
   }
-  await writeRecipes(work, saves);
+  await writeRecipes(work, saves, before);
   await checkNesting(work, recipeIds);
   await writeMenuTerms(work, saves, before);
   await recost(work, { recipeIds });

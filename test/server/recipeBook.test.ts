@@ -1,4 +1,5 @@
 import { allPages } from '@brunoise/core/contract/paging';
+import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   changeIngredient,
@@ -98,6 +99,26 @@ describe('saving', () => {
       selling_price_ex_vat: '10',
       margin_pct: '88',
     });
+  });
+
+  test('of the two prices in a recipe that is sent back whole, the changed one counts', async () => {
+    const priceAfter = async (changes) =>
+      (await changeRecipe(chef, Plate, changes)).selling_price_ex_vat;
+    expect(await priceAfter({ selling_price_ex_vat: '20' })).toBe('20');
+    expect(await priceAfter({ price_includes_vat: true, vat_pct: '20' })).toBe('16.666666666666');
+    expect(await priceAfter({ vat_pct: '25' })).toBe('16');
+    expect(await priceAfter({ selling_price: '30' })).toBe('24');
+    expect(await priceAfter({ selling_price: null })).toBeNull();
+    expect(await priceAfter({ selling_price_ex_vat: '8' })).toBe('8');
+  });
+
+  test('a save that does not mention the photo keeps it', async () => {
+    const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } });
+    const key = await chef.upload(await picture.jpeg().toBuffer());
+    const photoAfter = async (photo_key) =>
+      (await changeRecipe(chef, Plate, { photo_key })).photo_key;
+    await photoAfter(key);
+    expect([await photoAfter(undefined), await photoAfter(null)]).toEqual([key, null]);
   });
 
   test('a menu price of 0 is no price', async () => {
