@@ -16,7 +16,11 @@ beforeEach(async () => {
   ({ manager, chef, cook } = kitchen);
   const line = (name, qty) => ({ ingredient: name, qty, unit: 'g' });
   book = await enterBook(chef, {
-    ingredients: [ingredient('Butter', '12'), ingredient('Leeks', '2', { yield_pct: '50' }), ingredient('Saffron')],
+    ingredients: [
+      ingredient('Butter', '12'),
+      ingredient('Leeks', '2', { yield_pct: '50' }),
+      ingredient('Saffron'),
+    ],
     recipes: [
       sub('Fondue', [line('Leeks', '1000'), line('Butter', '500')]),
       dish('Tart', [{ recipe: 'Fondue', qty: '100', unit: 'g' }], { yield_qty: '3', portions: 3 }),
@@ -26,14 +30,16 @@ beforeEach(async () => {
   server.clock.set(NOON);
 });
 
-const log = (item, more, client = cook) => client.logWaste({ body: wasteOf(kitchen, item, { logged_at: NOON, ...more }) });
+const log = (item, more, client = cook) =>
+  client.logWaste({ body: wasteOf(kitchen, item, { logged_at: NOON, ...more }) });
 
 async function listed(client = manager, date = undefined) {
   await server.jobsDone();
   return (await client.listWaste({ query: { location_id: kitchen.location.id, date } })).items;
 }
 
-const costOf = async (entry, date) => (await listed(manager, date)).find(({ id }) => id === entry.id).cost;
+const costOf = async (entry, date) =>
+  (await listed(manager, date)).find(({ id }) => id === entry.id).cost;
 
 test('an ingredient is costed as bought, and a recipe with its trim', async () => {
   expect(await costOf(await log(book.Leeks))).toBe('0.6');
@@ -48,15 +54,28 @@ test('a late entry is costed at the prices of its own time', async () => {
   await chef.voidPrice({ params: { id: book.Butter.id, price_id: slip.id } });
   await setPrice(chef, book.Butter, '30');
 
-  expect(await costOf(await log(book.Butter, { logged_at: '2026-06-04T21:59:00Z' }), '2026-06-04')).toBe('3.6');
-  expect(await costOf(await log(book.Butter, { logged_at: '2026-06-04T22:00:00Z' }), '2026-06-05')).toBe('6');
+  expect(
+    await costOf(await log(book.Butter, { logged_at: '2026-06-04T21:59:00Z' }), '2026-06-04'),
+  ).toBe('3.6');
+  expect(
+    await costOf(await log(book.Butter, { logged_at: '2026-06-04T22:00:00Z' }), '2026-06-05'),
+  ).toBe('6');
   expect(await costOf(await log(book.Butter, { logged_at: '2026-06-10T09:59:00Z' }))).toBe('6');
   expect(await costOf(await log(book.Fondue, { logged_at: '2026-06-10T09:59:00Z' }))).toBe('4.2');
   expect(await costOf(await log(book.Butter))).toBe('9');
 });
 
+test('a first price holds for the whole of its date', async () => {
+  await setPrice(chef, book.Saffron, '9000');
+  expect(await costOf(await log(book.Saffron, { logged_at: '2026-06-10T08:00:00Z' }))).toBe('2700');
+});
+
 test('a cost is frozen, and an unknown one stays unknown', async () => {
-  const entries = [await log(book.Butter), await log(book.Saffron), await log(book.Risotto, { qty: '1', unit: 'portion' })];
+  const entries = [
+    await log(book.Butter),
+    await log(book.Saffron),
+    await log(book.Risotto, { qty: '1', unit: 'portion' }),
+  ];
   server.clock.set('2026-06-10T11:00:00Z');
   await setPrice(chef, book.Butter, '99');
   await setPrice(chef, book.Saffron, '9000', { effective_on: '2026-06-01' });
@@ -68,14 +87,18 @@ test('a cost is frozen, and an unknown one stays unknown', async () => {
 test('only a manager is sent the cost, or can read it from the database', async () => {
   const { id } = await log(book.Butter);
   const stored = ({ member }) =>
-    runWork(server.services, { orgId: kitchen.orgId, member, effect: 'read' }, ({ db }) => db.query('SELECT * FROM waste_costs'));
+    runWork(server.services, { orgId: kitchen.orgId, member, effect: 'read' }, ({ db }) =>
+      db.query('SELECT * FROM waste_costs'),
+    );
   for (const client of [cook, chef]) {
     const replies = [await listed(client), await log(book.Butter, { id }, client)];
     expect(JSON.stringify(replies)).not.toMatch(/cost|price|margin/);
     expect(await stored(client)).toEqual([]);
   }
   expect(await stored(manager)).toHaveLength(1);
-  expect(await stored(await kitchen.hire('manager', [(await kitchen.addLocation()).id]))).toEqual([]);
+  expect(await stored(await kitchen.hire('manager', [(await kitchen.addLocation()).id]))).toEqual(
+    [],
+  );
 });
 
 test('an entry with a photo arrives once, however often it is sent', async () => {
@@ -85,13 +108,20 @@ test('an entry with a photo arrives once, however often it is sent', async () =>
   await Promise.all([1, 2, 3].map(() => cook.logWaste({ body })));
   await cook.logWaste({ body: { ...body, qty: '999' } });
 
-  expect(await listed()).toMatchObject([{ qty: '300', logged_at: NOON, logged_by_name: 'Test cook' }]);
+  expect(await listed()).toMatchObject([
+    { qty: '300', logged_at: NOON, logged_by_name: 'Test cook' },
+  ]);
   expect(await chef.getMedia({ params: { key: photo_key } })).not.toHaveLength(0);
 });
 
 test('limits hold, and only units that convert are offered and accepted', async () => {
-  const offered = [await cook.listFloorIngredients({ query: {} }), await cook.listFloorRecipes({ query: {} })];
-  const units = Object.fromEntries(offered.flatMap((page) => page.items).map((item) => [item.name, item.units]));
+  const offered = [
+    await cook.listFloorIngredients({ query: {} }),
+    await cook.listFloorRecipes({ query: {} }),
+  ];
+  const units = Object.fromEntries(
+    offered.flatMap((page) => page.items).map((item) => [item.name, item.units]),
+  );
   expect(units).toMatchObject({ Butter: ['g'], Fondue: ['g', 'portion'], Tart: ['portion'] });
 
   await log(book.Butter, { qty: '100000' });
@@ -127,7 +157,9 @@ test("a late kitchen's waste after midnight belongs to the day before, and to no
 
 test('a cook takes back only their own entry, and a replay does not bring it back', async () => {
   const [own, chefs] = [await log(book.Butter), await log(book.Leeks, {}, chef)];
-  await expect(cook.deleteWaste({ params: { id: chefs.id } })).rejects.toMatchObject({ status: 403 });
+  await expect(cook.deleteWaste({ params: { id: chefs.id } })).rejects.toMatchObject({
+    status: 403,
+  });
   await cook.deleteWaste({ params: { id: own.id } });
   await log(book.Butter, { id: own.id });
   expect(await listed()).toMatchObject([{ id: chefs.id }]);
@@ -153,5 +185,9 @@ test('the demo kitchen has a list under way and costed waste, also a minute into
   const waste = (await demo.manager.listWaste({ query })).items;
 
   expect(new Set(mise.map((item) => item.done_at === null))).toEqual(new Set([true, false]));
-  expect(waste.map((entry) => Number(entry.cost) > 0 && new Date(entry.logged_at) < now)).toEqual([true, true, true]);
+  expect(waste.map((entry) => Number(entry.cost) > 0 && new Date(entry.logged_at) < now)).toEqual([
+    true,
+    true,
+    true,
+  ]);
 });

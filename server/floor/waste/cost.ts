@@ -19,8 +19,8 @@ import { insertNew } from '../insertNew';
 
 /**
  * The ingredients as they were priced when the waste was logged. A price holds from the start of
- * its date or, if it was entered on that date, from that moment. Nothing entered after the waste
- * arrived counts, so the result does not depend on how soon the job runs.
+ * its date, but one entered on that date replaces another only from that moment. Nothing entered
+ * after the waste arrived counts, so the result does not depend on how soon the job runs.
  */
 async function pricedAsLogged(
   work: Work,
@@ -36,8 +36,10 @@ async function pricedAsLogged(
       `SELECT i.id, e.* FROM unnest($1::uuid[]) AS i (id), LATERAL (
          SELECT price, qty, unit FROM price_entries
          WHERE ingredient_id = i.id AND effective_on <= $2 AND NOT offer AND voided_at IS NULL
-           AND NOT (effective_on = $2 AND created_at > $3 AND created_at < $4) AND created_at <= $5
-         ORDER BY effective_on DESC, seq DESC LIMIT 1
+           AND created_at <= $5
+         ORDER BY CASE WHEN effective_on = $2 AND created_at > $3 AND created_at < $4 THEN created_at END NULLS FIRST,
+           effective_on DESC, seq DESC
+         LIMIT 1
        ) e`,
       [ingredients.map(({ id }) => id), date, entry.logged_at, midnight, entry.received_at],
     ),
