@@ -10,23 +10,26 @@ import { keepIngredientVersions } from '../margins/versions';
 import type { Work } from '../work';
 import { priceDay } from './day';
 
-type DueEntries = Map<string, (PackPrice & { id: string }) | null>;
+type DueEntry = PackPrice & { was_current: boolean };
+type DueEntries = Map<string, (DueEntry & { id: string }) | null>;
 
 interface PriceChange extends Repricing {
   /** As they were before. */
   ingredients: Ingredient[];
   /** The entries that have become current. */
   entryIds: string[];
+  /** Those of them that never were before. */
+  firstTimeIds: string[];
 }
 
 /** The entry that should be current, for each ingredient where another one is. */
 async function findDue(work: Work, ingredientIds: readonly string[]): Promise<DueEntries> {
-  const found = await rows<PackPrice & { ingredient_id: string; id: string | null }>(
+  const found = await rows<DueEntry & { ingredient_id: string; id: string | null }>(
     work.db,
     `SELECT i.id AS ingredient_id, due.*
      FROM unnest($1::uuid[]) AS i (id)
      LEFT JOIN LATERAL (
-       SELECT id, price, qty, unit FROM price_entries
+       SELECT id, price, qty, unit, was_current FROM price_entries
        WHERE ingredient_id = i.id AND effective_on <= $2 AND NOT offer AND voided_at IS NULL
        ORDER BY effective_on DESC, seq DESC LIMIT 1
      ) due ON true
@@ -60,7 +63,9 @@ export async function moveCurrentPrices(
 ): Promise<PriceChange | null> {
   const due = await findDue(work, ingredientIds);
   if (due.size === 0) return null;
-  const entryIds = [...due.values()].flatMap((entry) => entry?.id ?? []);
+  const entries = [...due.values()].filter((entry) => entry !== null);
+  const entryIds = entries.map(({ id }) => id);
+  const firstTimeIds = entries.flatMap(({ id, was_current }) => (was_current ? [] : id));
   const ingredients = await findIngredients(work, [...due.keys()]);
   const repriced = ingredients.map((ingredient) => ({
     ...ingredient,
@@ -71,7 +76,26 @@ export async function moveCurrentPrices(
   await makeCurrent(work, [...due.keys()], entryIds);
   await keepIngredientVersions(work, repriced);
   await storeCosts(work, after);
-  return { before, after, ingredients, entryIds };
+  return { before, after, ingredients, entryIds, firstTimeIds };
+}
+
+/** A list that comes due after the kitchen has gone to another supplier is a rival's: an offer. */
+async function demoteRivalLists(work: Work, ingredientIds: readonly string[]): Promise<void> {
+  const supplierOf = (entry: string): string =>
+    `(SELECT supplier_id FROM supplier_products WHERE id = ${entry}.supplier_product_id)`;
+  await work.db.query(
+    `UPDATE price_entries SET offer = true WHERE id = ANY (ARRAY(
+       SELECT unnest(ARRAY(
+         SELECT id FROM price_entries listed
+         WHERE ingredient_id = paid.ingredient_id AND source = 'pricelist' AND voided_at IS NULL
+           AND effective_on > paid.effective_on AND effective_on <= $2 AND NOT offer
+           AND ${supplierOf('listed')} IS DISTINCT FROM ${supplierOf('paid')}
+       ))
+       FROM price_entries paid WHERE supplier_product_id IS NOT NULL
+         AND id = ANY (ARRAY(SELECT entry_id FROM current_prices WHERE ingredient_id = ANY ($1)))
+     ))`,
+    [ingredientIds, (await priceDay(work)).today],
+  );
 }
 
 /** Moves the current prices, and alerts about those that rose. */
@@ -79,6 +103,7 @@ export async function refreshCurrentPrices(
   work: Work,
   ingredientIds: readonly string[],
 ): Promise<void> {
+  await demoteRivalLists(work, ingredientIds);
   const change = await moveCurrentPrices(work, ingredientIds);
   if (change) await raiseAlerts(work, change.ingredients, change.entryIds, change);
 }

@@ -6,7 +6,7 @@ import { conversion, undefinedUnit } from '@brunoise/core/units/convert';
 import { Any, IsNull } from 'typeorm';
 import { insertRows } from '../db/sql';
 import { Ingredients } from '../ingredients/entities';
-import { reviewAlertsOfVoided } from '../margins/alerts/review';
+import { raiseHiddenAlerts, reviewAlertsOfVoided } from '../margins/alerts/review';
 import type { Work } from '../work';
 import { moveCurrentPrices, refreshCurrentPrices } from './current';
 import { priceDay } from './day';
@@ -68,7 +68,7 @@ export async function recordPrices(
   return entries;
 }
 
-/** Voids entries as one change, which withdraws their alerts and raises none. They stay visible. */
+/** Voids entries as one change, which withdraws their alerts. They stay visible. */
 export async function voidPrices(work: Work, entryIds: readonly string[]): Promise<void> {
   const live = { id: Any(entryIds), voided_at: IsNull() };
   const entries = await work.db.findBy(PriceEntries, live);
@@ -76,6 +76,8 @@ export async function voidPrices(work: Work, entryIds: readonly string[]): Promi
   // A price that came due moments ago, before its job has run, must not slip in without its alert.
   await refreshCurrentPrices(work, ingredientIds);
   await work.db.update(PriceEntries, live, { voided_at: work.now.toISOString() });
-  await moveCurrentPrices(work, ingredientIds);
-  await reviewAlertsOfVoided(work, entryIds);
+  const change = await moveCurrentPrices(work, ingredientIds);
+  const voidedIds = entries.map(({ id }) => id);
+  await reviewAlertsOfVoided(work, voidedIds);
+  await raiseHiddenAlerts(work, voidedIds, change?.firstTimeIds ?? []);
 }

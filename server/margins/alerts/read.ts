@@ -22,6 +22,9 @@ type Stored = AlertRecord & { seq: string; old_entry: Entry; new_entry: Entry };
 
 const DISHES_PER_PAGE = 30_000;
 
+const LISTED = `price_alerts WHERE org_id = $1
+  AND ingredient_id NOT IN (SELECT id FROM ingredients WHERE org_id = $1 AND archived)`;
+
 async function describe(work: Reader, alerts: readonly Stored[]): Promise<PriceAlert[]> {
   const ingredients = byId(
     await findIngredients(
@@ -67,7 +70,7 @@ function howManyFit(alerts: readonly Pick<Stored, 'affected_count'>[]): number {
 
 export async function listAlerts(work: Reader, query: AlertQuery): Promise<AlertPage> {
   const listing = (columns: string): Listing<Stored> => ({
-    sql: `SELECT ${columns} FROM price_alerts WHERE org_id = $1 AND NOT ($3 AND $2 = ANY (seen_by))`,
+    sql: `SELECT ${columns} FROM ${LISTED} AND NOT ($3 AND $2 = ANY (seen_by))`,
     params: [work.orgId, work.member.id, query.unseen],
     orderBy: ['seq'],
     descending: true,
@@ -76,7 +79,7 @@ export async function listAlerts(work: Reader, query: AlertQuery): Promise<Alert
   const page = await listPage(work.db, { ...query, limit }, listing(`*, ${ALERT_ENTRIES}`));
   const { unseen_count } = await oneRow<{ unseen_count: number }>(
     work.db,
-    'SELECT count(*)::int AS unseen_count FROM price_alerts WHERE org_id = $1 AND $2 <> ALL (seen_by)',
+    `SELECT count(*)::int AS unseen_count FROM ${LISTED} AND $2 <> ALL (seen_by)`,
     [work.orgId, work.member.id],
   );
   const items = (await describe(work, page.items)).map((alert) => ({

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { distinct } from '@brunoise/core/collections';
 import type { Ingredient } from '@brunoise/core/contract/ingredients';
 import { atPrice, changePct, hurtBetween } from '@brunoise/core/margins/alerts';
@@ -11,7 +12,9 @@ import type { Work } from '../../work';
 import { PriceAlerts, type AlertRecord } from '../entities';
 import { ALERT_ENTRIES, findRises, priceOf, storeAlerts, type Entry } from './rises';
 
-interface Raised extends Pick<AlertRecord, 'id' | 'ingredient_id' | 'change_pct' | 'created_at'> {
+type Candidate = Pick<AlertRecord, 'id' | 'ingredient_id' | 'new_entry_id' | 'created_at'>;
+
+interface Raised extends Candidate, Pick<AlertRecord, 'change_pct'> {
   old_entry: Entry;
   new_entry: Entry;
 }
@@ -20,16 +23,16 @@ interface Raised extends Pick<AlertRecord, 'id' | 'ingredient_id' | 'change_pct'
 function lockAlerts(work: Work, where: string, value: unknown): Promise<Raised[]> {
   return rows<Raised>(
     work.db,
-    `SELECT id, ingredient_id, change_pct, created_at, ${ALERT_ENTRIES}
+    `SELECT id, ingredient_id, new_entry_id, change_pct, created_at, ${ALERT_ENTRIES}
      FROM price_alerts WHERE ${where} ORDER BY seq FOR UPDATE`,
     [value],
   );
 }
 
 /** Withdraws alerts that no longer tell of a rise, and restates the rest on today's recipes. */
-async function judgeAgain(work: Work, alerts: readonly Raised[]): Promise<void> {
+async function judgeAgain(work: Work, alerts: readonly Candidate[]): Promise<void> {
   if (alerts.length === 0) return;
-  const byEntry = new Map(alerts.map((alert) => [alert.new_entry.id, alert]));
+  const byEntry = new Map(alerts.map((alert) => [alert.new_entry_id, alert]));
   const ingredients = await findIngredients(
     work,
     alerts.map((alert) => alert.ingredient_id),
@@ -53,10 +56,46 @@ async function judgeAgain(work: Work, alerts: readonly Raised[]): Promise<void> 
   await storeAlerts(work, restated);
 }
 
-/** A rise to a voided price never happened, and a rise from one began at the price before it. */
+/**
+ * A rise to a voided price never happened, and a rise from one began at the price before it. The
+ * margins in the other alerts of its import had it counted in.
+ */
 export async function reviewAlertsOfVoided(work: Work, entryIds: readonly string[]): Promise<void> {
-  const where = 'new_entry_id = ANY ($1) OR old_entry_id = ANY ($1)';
+  const where = `new_entry_id = ANY ($1) OR old_entry_id = ANY ($1) OR new_entry_id = ANY (ARRAY(
+    SELECT price_entry_id FROM import_lines WHERE stage = 'applied' AND document_id = ANY (ARRAY(
+      SELECT DISTINCT document_id FROM price_entries WHERE id = ANY ($1) AND was_current
+    ))
+  ))`;
   await judgeAgain(work, await lockAlerts(work, where, entryIds));
+}
+
+/**
+ * A mistaken price hides a real rise to the price that corrected it, or to one that it kept out of
+ * use. Going back to the price before it is no rise.
+ */
+export async function raiseHiddenAlerts(
+  work: Work,
+  voidedIds: readonly string[],
+  keptOutIds: readonly string[],
+): Promise<void> {
+  const hidden = await rows<Pick<Candidate, 'ingredient_id' | 'new_entry_id'>>(
+    work.db,
+    `SELECT ingredient_id, id AS new_entry_id FROM price_entries e
+     WHERE id = ANY ($2::uuid[] || ARRAY(
+       SELECT (
+         SELECT id FROM price_entries
+         WHERE ingredient_id = slip.ingredient_id AND was_current AND voided_at IS NULL
+           AND (effective_on, seq) > (slip.effective_on, slip.seq)
+         ORDER BY effective_on, seq LIMIT 1
+       ) FROM price_entries slip WHERE id = ANY ($1) AND was_current
+     )) AND (SELECT id FROM price_alerts WHERE new_entry_id = e.id) IS NULL`,
+    [voidedIds, keptOutIds],
+  );
+  const created_at = work.now.toISOString();
+  await judgeAgain(
+    work,
+    hidden.map((entry) => ({ ...entry, id: randomUUID(), created_at })),
+  );
 }
 
 /** A corrected weight changes a rise from a price per kg to a price per bunch, and may undo it. */
