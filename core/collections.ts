@@ -20,3 +20,8 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K,
 export function distinct<T>(values: readonly (T | null | undefined)[]): T[] {
   return [...new Set(values)].filter((value): value is T => value !== null && value !== undefined);
 }
+
+/** The list without the value if it had it, and otherwise with it. */
+export function toggled<T>(values: readonly T[], value: T): T[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

@@ -44,6 +44,15 @@ export function staleRevision(name: string): Refusal {
   return new Refusal(409, 'stale_revision', `${name} was changed by someone else meanwhile.`);
 }
 
+export function isNotFound(error: unknown): boolean {
+  return error instanceof Refusal && error.status === 404;
+}
+
+/** Someone else saved first. Once told so, a member may knowingly save over that. */
+export function isStaleRevision(error: unknown): boolean {
+  return error instanceof Refusal && error.code === 'stale_revision';
+}
+
 const MOST_NAMED = 10;
 
 export function inUse(name: string, users: readonly string[]): Refusal {

@@ -5,7 +5,7 @@ import { persist } from 'zustand/middleware';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { PasskeyFailure, type Passkeys } from '@/services/signIn';
+import { PasskeyFailure, type Passkeys } from '@/services/passkeys';
 import { keptAs } from '@/stores/storage';
 import { demoSeed, softwarePasskey, type SoftwarePasskey } from './authenticator';
 

@@ -2,8 +2,8 @@ import { Refusal } from '@brunoise/core/contract/errors';
 import { DAY_MS } from '@brunoise/core/schedule/dates';
 import { QueryClient, type DehydratedState } from '@tanstack/react-query';
 import type { Persister, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { Mutex } from 'async-mutex';
 import { listStorage } from '@/services/listStorage';
-import { oneAtATime } from '@/services/turns';
 
 const FRESH_MS = 10_000;
 /** As long as a sign-in lasts with no connection. A past day's list is let go after this. */
@@ -44,15 +44,16 @@ function deserialize(text: string): List[] {
 
 /** Keeps each list apart, so that a tick on a short list does not write the recipe book again. */
 function createListPersister(): Persister {
-  const inTurn = oneAtATime();
+  const storage = new Mutex();
   const stored = new Map<string, List['state']>();
   // A list that cannot be kept only needs a connection after the next launch.
-  const attempt = (task: () => Promise<void>): Promise<void> => inTurn(task).catch(() => {});
+  const attempt = (task: () => Promise<void>): Promise<void> =>
+    storage.runExclusive(task).catch(() => {});
   const isRecent = ({ state }: List): boolean => state.dataUpdatedAt > Date.now() - KEPT_MS;
 
   return {
     async restoreClient() {
-      const lists = (await inTurn(listStorage.readAll)).flatMap(deserialize);
+      const lists = (await storage.runExclusive(listStorage.readAll)).flatMap(deserialize);
       for (const { queryHash, state } of lists) stored.set(queryHash, state);
       const clientState = { mutations: [], queries: lists.filter(isRecent) };
       return { timestamp: Date.now(), buster: '', clientState };

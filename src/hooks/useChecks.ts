@@ -10,8 +10,9 @@ import { checkKey, judge } from '@brunoise/core/schedule/status';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useList } from './calls';
+import type { Loading } from './loading';
 import { useIdentity } from './useIdentity';
-import { useKitchenClock, type Derived, type KitchenClock } from './useKitchenClock';
+import { useKitchenClock, type KitchenClock } from './useKitchenClock';
 import { useNow } from './useNow';
 import { useQueued, type Queued } from './useQueue';
 
@@ -44,7 +45,7 @@ function bringUpToDate(check: Check, items: QueuedSignOff[], now: number): LiveC
   return judge({ ...check, queued, records: [...check.records, ...own] }, now);
 }
 
-function useLive(list: UseQueryResult<Check[]>): Derived<Checks> {
+function useLive(list: UseQueryResult<Check[]>): Loading<Checks> {
   const calendar = useKitchenClock();
   const items = useQueued(['signOffCheck'], list.dataUpdatedAt);
   const now = useNow();
@@ -67,7 +68,7 @@ function useLive(list: UseQueryResult<Check[]>): Derived<Checks> {
 }
 
 /** From yesterday to a week ahead, kept on the device. */
-export function useCurrentChecks(): Derived<Checks> {
+export function useCurrentChecks(): Loading<Checks> {
   const query = { location_id: useIdentity().location.id };
   return useLive(
     useList('listCurrentChecks', { query }, { offline: true, refetchInterval: COLLEAGUES_MS }),
@@ -75,7 +76,7 @@ export function useCurrentChecks(): Derived<Checks> {
 }
 
 /** Today's, and any from last night whose half hour runs into today. */
-export function useTodaysChecks(): Derived<Checks> {
+export function useTodaysChecks(): Loading<Checks> {
   const { data, ...state } = useCurrentChecks();
   const now = useNow();
   if (!data) return { ...state, data };
@@ -86,7 +87,7 @@ export function useTodaysChecks(): Derived<Checks> {
   return { ...state, data: { ...data, checks } };
 }
 
-export function useCheckHistory(period: Period, enabled = true): Derived<Checks> {
+export function useCheckHistory(period: Period, enabled = true): Loading<Checks> {
   const query = { location_id: useIdentity().location.id, ...period };
   return useLive(useList('listChecks', { query }, { enabled }));
 }
@@ -96,7 +97,7 @@ export type CheckAddress = Pick<Check, 'date' | 'task_id' | 'due_at'>;
 /** One check: from the device if it is recent, and otherwise from the history. */
 export function useCheck(
   address: CheckAddress,
-): Derived<{ check?: LiveCheck; clock: KitchenClock }> {
+): Loading<{ check?: LiveCheck; clock: KitchenClock }> {
   const isIt = (check: Check): boolean => checkKey(check) === checkKey(address);
   const current = useCurrentChecks();
   const isOlder = current.data?.checks.some(isIt) === false;

@@ -5,8 +5,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { CallReply } from '@/services/backend';
 import { useCall, useList } from './calls';
+import { derived, type Loading } from './loading';
 import { useIdentity } from './useIdentity';
-import type { Derived } from './useKitchenClock';
 
 const NAMES = { offline: true, select: sortByName<FloorItem> };
 
@@ -42,7 +42,7 @@ export interface RecipeToCook {
 }
 
 /** A recipe as the server has it or, until that answers, as it was fetched ahead. */
-export function useCooking(id: string | null | undefined): Derived<RecipeToCook> {
+export function useCooking(id: string | null | undefined): Loading<RecipeToCook> {
   const ahead = useKeptBook();
   const own = useCall(
     'getCooking',
@@ -62,5 +62,5 @@ export function useCooking(id: string | null | undefined): Derived<RecipeToCook>
     return undefined;
   }, [id, kept, opened, keptIsNewer]);
 
-  return { data, error: own.error, isPaused: own.isPaused, refetch: own.refetch };
+  return derived(own, data);
 }

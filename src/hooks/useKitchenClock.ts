@@ -1,7 +1,7 @@
 import { dayAt, wallClockAt } from '@brunoise/core/schedule/calendar';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useCall } from './calls';
+import type { Loading } from './loading';
 import { useFormat } from './useFormat';
 import { useIdentity } from './useIdentity';
 import { useFromClock } from './useNow';
@@ -15,17 +15,13 @@ export interface KitchenClock {
   time(instant: string): string;
   /** `8 Jan 2027, 14:05`. */
   moment(instant: string): string;
+  /** The time alone if the instant falls on that day, and otherwise the whole moment. */
+  timeOn(date: string, instant: string): string;
 }
-
-/** What was worked out from queries, with their loading state. */
-export type Derived<T> = Pick<UseQueryResult, 'error' | 'isPaused'> & {
-  data: T | undefined;
-  refetch(): unknown;
-};
 
 const REFRESH_MS = 10 * 60_000;
 
-export function useKitchenClock(): Derived<KitchenClock> {
+export function useKitchenClock(): Loading<KitchenClock> {
   const format = useFormat();
   const {
     data: calendar,
@@ -41,7 +37,7 @@ export function useKitchenClock(): Derived<KitchenClock> {
 
   const data = useMemo((): KitchenClock | undefined => {
     if (!calendar || !today) return undefined;
-    return {
+    const clock: KitchenClock = {
       today,
       dayOf: (instant) => dayAt(calendar, Date.parse(instant)),
       time: (instant) => wallClockAt(calendar, Date.parse(instant)).time,
@@ -49,7 +45,10 @@ export function useKitchenClock(): Derived<KitchenClock> {
         const { date, time } = wallClockAt(calendar, Date.parse(instant));
         return `${format.day(date)}, ${time}`;
       },
+      timeOn: (date, instant) =>
+        clock.dayOf(instant) === date ? clock.time(instant) : clock.moment(instant),
     };
+    return clock;
   }, [calendar, today, format]);
 
   // A calendar holds for a month, so a failed refresh is no news.

@@ -5,8 +5,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { i18n } from '@/locales/i18n';
 import { keyOf, useList, useSave, type Save } from './calls';
+import { derived, type Loading } from './loading';
 import { useIdentity } from './useIdentity';
-import type { Derived } from './useKitchenClock';
 import { newStamp, useEnqueue, useQueued, type Queued, type QueueItem } from './useQueue';
 import { useServices } from './useServices';
 
@@ -34,7 +34,7 @@ function withQueued(
 }
 
 /** A day's list, with colleagues' ticks as they come in and the member's own at once. */
-export function useMiseList(date: string): Derived<ShownMiseItem[]> {
+export function useMiseList(date: string): Loading<ShownMiseItem[]> {
   const query = { location_id: useIdentity().location.id, date };
   const list = useList('listMiseItems', { query }, { offline: true, refetchInterval: POLL_MS });
   const queued = useQueued(TICK_CALLS, list.dataUpdatedAt);
@@ -42,7 +42,7 @@ export function useMiseList(date: string): Derived<ShownMiseItem[]> {
     const byItem = groupBy(queued, ({ input }) => input.params.id);
     return list.data?.map((item) => withQueued(item, byItem.get(item.id)));
   }, [list.data, queued]);
-  return { data, error: list.error, isPaused: list.isPaused, refetch: list.refetch };
+  return derived(list, data);
 }
 
 /** Ticks an open item. Of a done one, it cancels the ticks that the member can see. */

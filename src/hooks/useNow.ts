@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@brunoise/core/schedule/dates';
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
@@ -17,7 +18,7 @@ export function useFromClock<T extends string | number | undefined>(read: (now: 
   return useSyncExternalStore(watchClock, () => read(Date.now()));
 }
 
-/** The device's time in milliseconds, moving on in whole steps of a second or more. */
-export function useNow(stepMs = 60_000): number {
-  return useFromClock((now) => now - (now % stepMs));
+/** The device's time in milliseconds, moving on by the minute. */
+export function useNow(): number {
+  return useFromClock((now) => now - (now % MINUTE_MS));
 }

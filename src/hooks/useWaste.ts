@@ -6,10 +6,11 @@ import { useMemo } from 'react';
 import { i18n } from '@/locales/i18n';
 import type { LocalFile } from '@/services/backend';
 import { useCall, useList, useSave, type Save } from './calls';
+import { derived, type Loading } from './loading';
 import { useKeptNames } from './useCooking';
 import { useFormat } from './useFormat';
 import { useIdentity } from './useIdentity';
-import type { Derived, KitchenClock } from './useKitchenClock';
+import type { KitchenClock } from './useKitchenClock';
 import { newStamp, useEnqueue, useQueued, type QueueItem } from './useQueue';
 
 export interface ShownWaste extends WasteEntry {
@@ -53,7 +54,7 @@ const POLL_MS = 30_000;
 const POLL_FOR_COST_MS = 1500;
 
 /** A day's waste, the latest first, with the member's entries that are still on their way. */
-export function useWasteList(date: string, clock: KitchenClock): Derived<ShownWaste[]> {
+export function useWasteList(date: string, clock: KitchenClock): Loading<ShownWaste[]> {
   const { location, member } = useIdentity();
   const awaitsCost = (entry: WasteEntry): boolean =>
     member.role === 'manager' && entry.cost === undefined;
@@ -72,7 +73,7 @@ export function useWasteList(date: string, clock: KitchenClock): Derived<ShownWa
     const entries = byId<ShownWaste>([...own, ...(list.data ?? [])]);
     return [...entries.values()].sort((a, b) => Date.parse(b.logged_at) - Date.parse(a.logged_at));
   }, [list.data, queued, clock, date]);
-  return { data, error: list.error, isPaused: list.isPaused, refetch: list.refetch };
+  return derived(list, data);
 }
 
 /** What was last thrown away here, each with its last unit first. */

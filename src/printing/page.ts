@@ -39,7 +39,6 @@ const STYLES = `
   dd { margin: 0; font-size: 14pt; }
   .figure { text-align: right; white-space: nowrap; }
   .muted { color: ${colors.muted}; }
-  .good { color: ${tones.good.text}; }
   .bad { color: ${tones.bad.text}; }
   .pending { color: ${tones.pending.text}; }
 `;
@@ -47,6 +46,14 @@ const STYLES = `
 function fontFace(name: keyof typeof fontFiles, weight: number): string {
   const source = `url("${Asset.fromModule(fontFiles[name]).uri}")`;
   return `@font-face { font-family: ${name}; font-weight: ${weight}; font-display: swap; src: ${source}; }`;
+}
+
+/** One figure of a `<dl class="facts">`. */
+export function fact(name: string, value: string, tone = ''): Markup {
+  return html`<div>
+    <dt>${name}</dt>
+    <dd class="${tone}">${value}</dd>
+  </div>`;
 }
 
 /** A whole document in the app's look, on white paper. */

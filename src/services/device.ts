@@ -3,11 +3,13 @@ import { Platform } from 'react-native';
 import { useSessionStore } from '@/stores/session';
 import { createConnectivity } from './connectivity';
 import { deviceDocuments } from './documents';
-import { deviceFloorServices } from './floor';
 import { addFileBytes, addFilePath, createHttpBackend } from './httpBackend';
+import { devicePasskeys } from './passkeys';
+import { createPhoneNotices } from './phoneNotices';
 import { devicePhotos } from './photos';
+import { withoutNotices } from './push';
+import { deviceQueuedPhotos } from './queuedPhotos';
 import type { Services } from './services';
-import { deviceSignInServices } from './signIn';
 import { deviceTokenStore } from './tokenStore';
 
 /** The page's own origin in a browser, and on a phone the `API_URL` that it was built with. */
@@ -21,16 +23,21 @@ export function configuredServer(): string {
 
 export function createDeviceServices(serverUrl: string): Services {
   return {
-    ...deviceSignInServices,
-    ...deviceFloorServices,
     backend: createHttpBackend({
       serverUrl,
       token: () => useSessionStore.getState().token,
       addFile: Platform.select({ web: addFileBytes, default: addFilePath }),
     }),
+    passkeys: devicePasskeys,
     tokens: deviceTokenStore,
     connectivity: createConnectivity(serverUrl),
     photos: devicePhotos,
     documents: deviceDocuments,
+    ...Platform.select({
+      web: withoutNotices,
+      // Loaded on first use: the import alone prints warnings in a browser and in Expo Go.
+      default: createPhoneNotices(() => import('expo-notifications')),
+    }),
+    queuedPhotos: deviceQueuedPhotos,
   };
 }

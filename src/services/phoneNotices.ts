@@ -1,8 +1,8 @@
+import { Mutex } from 'async-mutex';
 import type * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '@/locales/i18n';
 import type { Alarms, PushService, ReceivedNotice, TimedNotice } from './push';
-import { oneAtATime } from './turns';
 
 type Library = typeof Notifications;
 /** Each is an Android channel, which a member can silence apart from the other. */
@@ -84,9 +84,9 @@ export function createPhoneNotices(load: () => Promise<Library>): {
 } {
   // One at a time, so that a cancellation never overtakes what it cancels. A notice only repeats
   // what the app shows, so a failure gives null and stops nothing.
-  const takeTurn = oneAtATime();
+  const turns = new Mutex();
   const inTurn = <T>(task: (library: Library) => Promise<T> | T): Promise<T | null> =>
-    takeTurn(() => load().then(task)).catch(() => null);
+    turns.runExclusive(() => load().then(task)).catch(() => null);
 
   return {
     push: {

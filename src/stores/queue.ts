@@ -1,9 +1,9 @@
 import { contract, type CallName } from '@brunoise/core/contract/index';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { oneAtATime } from '@/services/turns';
 
 /**
  * Each item has a storage key of its own. Two browser tabs then never write over each other's
@@ -64,10 +64,10 @@ async function write(item: QueueItem): Promise<void> {
 }
 
 /** So that a slow read of the storage cannot undo a later write. */
-const inTurn = oneAtATime();
+const storage = new Mutex();
 
 export function loadQueue(): Promise<void> {
-  return inTurn(async () => {
+  return storage.runExclusive(async () => {
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
     const stored = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
     const read = stored.filter(([, value]) => value !== null).map(([, value]) => parse(value));
@@ -77,7 +77,7 @@ export function loadQueue(): Promise<void> {
 }
 
 export function addToQueue(item: Omit<QueueItem, 'version' | 'position' | 'state'>): Promise<void> {
-  return inTurn(() => {
+  return storage.runExclusive(() => {
     const position = Math.max(
       Date.now(),
       (useQueueStore.getState().items.at(-1)?.position ?? 0) + 1,
@@ -88,7 +88,7 @@ export function addToQueue(item: Omit<QueueItem, 'version' | 'position' | 'state
 
 /** Leaves alone an item that was sent or discarded meanwhile, here or in another tab. */
 export function changeQueued(id: string, changes: Partial<QueueItem>): Promise<void> {
-  return inTurn(async () => {
+  return storage.runExclusive(async () => {
     const item = parse(await AsyncStorage.getItem(PREFIX + id));
     if (item && item.state !== 'sent') await write({ ...item, ...changes });
     else useQueueStore.setState({ items: inOrder(allBut(id).concat(item ?? [])) });
@@ -96,7 +96,7 @@ export function changeQueued(id: string, changes: Partial<QueueItem>): Promise<v
 }
 
 export function removeQueued(id: string): Promise<void> {
-  return inTurn(async () => {
+  return storage.runExclusive(async () => {
     await AsyncStorage.removeItem(PREFIX + id);
     useQueueStore.setState({ items: allBut(id) });
   });

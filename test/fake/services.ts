@@ -1,5 +1,4 @@
-import { fakeFloorServices } from './floorServices';
-import { fakeSignInServices } from './signInServices';
+import { createTimerPush } from '../../dev/app/push';
 
 function fakeConnectivity() {
   const listeners = new Set();
@@ -26,11 +25,30 @@ function fakeTokens() {
   };
 }
 
+function fakeQueuedPhotos() {
+  const kept = new Map();
+  return {
+    kept,
+    keep: async (id, photo) => void kept.set(id, photo),
+    open: async (id) => kept.get(id) ?? null,
+    drop: async (id) => void kept.delete(id),
+  };
+}
+
+const credential = {
+  id: 'passkey',
+  rawId: 'passkey',
+  type: 'public-key',
+  response: { clientDataJSON: '', attestationObject: '', authenticatorData: '', signature: '' },
+};
+
 /** Stand-ins for a phone's services, around a fake backend. */
 export function createFakeServices(backend) {
   return {
-    ...fakeSignInServices(),
-    ...fakeFloorServices(),
+    passkeys: { create: jest.fn(async () => credential), get: jest.fn(async () => credential) },
+    push: createTimerPush(),
+    alarms: { set: jest.fn(async () => {}), cancel: jest.fn(async () => {}) },
+    queuedPhotos: fakeQueuedPhotos(),
     backend,
     tokens: fakeTokens(),
     connectivity: fakeConnectivity(),

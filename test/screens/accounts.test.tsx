@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Passkey } from 'react-native-passkey';
 import { Unreachable } from '@/services/backend';
-import { deviceSignInServices } from '@/services/signIn';
+import { devicePasskeys } from '@/services/passkeys';
 import { keepDraft, useDraftStore } from '@/stores/drafts';
 import { createFakeBackend } from '../fake/backend';
 import { enterBook, ingredient } from '../support/book';
@@ -21,7 +21,7 @@ test("sign-in explains each failure of the phone's prompt or the server, and the
     .mockRejectedValueOnce({ error: 'NoCredentials' })
     .mockRejectedValueOnce({ error: 'NotSupported' })
     .mockResolvedValue({ id: 'passkey', response });
-  const { tokens } = await renderApp(backend, '/', { signedIn: false, ...deviceSignInServices });
+  const { tokens } = await renderApp(backend, '/', { signedIn: false, passkeys: devicePasskeys });
 
   await press('Sign in with passkey');
   await screen.findByText('Ask your manager for an invite');

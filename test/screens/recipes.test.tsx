@@ -8,9 +8,6 @@ import { createFakeBackend } from '../fake/backend';
 import { changeRecipe, dish, enterBook, ingredient, sub } from '../support/book';
 import { renderApp } from './renderApp';
 
-// The router's test library puts in a double of Reanimated that lacks what a sortable list uses.
-jest.dontMock('react-native-reanimated');
-
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const press = async (words) => {
   const control = await screen.findByText(words);

@@ -2,6 +2,7 @@ import { codeInput } from '@brunoise/core/contract/signIn';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EMAIL_KEYBOARD } from '@/components/form/emailKeyboard';
 import { FormText } from '@/components/form/fields';
 import { WaitingWork } from '@/components/queue/WaitingWork';
 import { goBack } from '@/components/shell/places';
@@ -12,7 +13,6 @@ import { useAccount, useHome } from '@/hooks/useIdentity';
 import { useJoin } from '@/hooks/useSignIn';
 import { useZodForm } from '@/hooks/useZodForm';
 import { Doorway } from './Doorway';
-import { EMAIL_KEYBOARD } from './emailKeyboard';
 import { PasskeyTrouble } from './PasskeyTrouble';
 
 /** A mailed link gives `email` and `code`. "New or lost phone" gives `email` and `sent`. */

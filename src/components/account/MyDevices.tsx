@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
+import { Confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/useFormat';
 import { useEndMySession, useMySessions } from '@/hooks/useProfile';
-import { AskFirst } from './AskFirst';
 
 function EndButton({ id, device }: DeviceSession): ReactNode {
   const { t } = useTranslation();
   const end = useEndMySession();
   return (
-    <AskFirst
+    <Confirm
       title={t('account.profile.endTitle')}
       message={t('account.profile.endMessage', { device })}
       confirmLabel={t('account.signOut.button')}
@@ -28,7 +28,7 @@ function EndButton({ id, device }: DeviceSession): ReactNode {
           onPress={ask}
         />
       )}
-    </AskFirst>
+    </Confirm>
   );
 }
 

@@ -2,11 +2,11 @@ import type { Passkey } from '@brunoise/core/contract/profile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/Card';
+import { Confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useFormat } from '@/hooks/useFormat';
-import { AskFirst } from './AskFirst';
 
 interface Props {
   passkeys: Passkey[];
@@ -32,7 +32,7 @@ export function PasskeyList({ passkeys, onRemove }: Props): ReactNode {
               : t('account.passkeys.neverUsed'),
           ].join('\n')}
           trailing={
-            <AskFirst
+            <Confirm
               title={t('account.passkeys.removeTitle')}
               message={t(`account.passkeys.${warning}`, { device })}
               confirmLabel={t('common.remove')}
@@ -45,7 +45,7 @@ export function PasskeyList({ passkeys, onRemove }: Props): ReactNode {
                   onPress={ask}
                 />
               )}
-            </AskFirst>
+            </Confirm>
           }
         />
       ))}

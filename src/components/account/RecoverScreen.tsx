@@ -2,6 +2,7 @@ import { codeRequest } from '@brunoise/core/contract/signIn';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EMAIL_KEYBOARD } from '@/components/form/emailKeyboard';
 import { FormText } from '@/components/form/fields';
 import { Submit } from '@/components/form/Submit';
 import { goBack } from '@/components/shell/places';
@@ -9,7 +10,6 @@ import { useHome } from '@/hooks/useIdentity';
 import { useRequestCode } from '@/hooks/useSignIn';
 import { useZodForm } from '@/hooks/useZodForm';
 import { Doorway } from './Doorway';
-import { EMAIL_KEYBOARD } from './emailKeyboard';
 
 export function RecoverScreen(): ReactNode {
   const { t } = useTranslation();

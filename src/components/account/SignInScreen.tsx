@@ -1,4 +1,4 @@
-import { Refusal } from '@brunoise/core/contract/errors';
+import { isNotFound } from '@brunoise/core/contract/errors';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +8,13 @@ import { Column, Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { useSignIn, useWasSignedOut } from '@/hooks/useSignIn';
 import { Unreachable } from '@/services/backend';
-import { PasskeyFailure } from '@/services/signIn';
+import { PasskeyFailure } from '@/services/passkeys';
 import { Doorway } from './Doorway';
 import { PasskeyTrouble } from './PasskeyTrouble';
 
 function SignInTrouble({ error }: { error: Error | null }): ReactNode {
   const { t } = useTranslation();
-  const unknown = error instanceof Refusal && error.status === 404;
+  const unknown = isNotFound(error);
   // A device that holds no passkey fails before the server can say that it knows none.
   const absent = error instanceof PasskeyFailure && error.trouble === 'none';
   if (!unknown && !absent) return <PasskeyTrouble error={error} />;

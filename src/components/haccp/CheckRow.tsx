@@ -26,10 +26,12 @@ export function CheckRow({ check, clock }: { check: LiveCheck; clock: KitchenClo
   // Of two sign-offs, the one that flags the check is the one to show.
   const shown = standing.find(({ in_range }) => !in_range) ?? standing.at(-1);
   const unsent = queued.find(({ state }) => state !== 'sent')?.state;
-  const when = (instant: string): string =>
-    clock.dayOf(instant) === check.date ? clock.time(instant) : clock.moment(instant);
   const detail = shown
-    ? [shown.signed_by_name, when(shown.signed_at), shown.corrects_id && t('haccp.corrected')]
+    ? [
+        shown.signed_by_name,
+        clock.timeOn(check.date, shown.signed_at),
+        shown.corrects_id && t('haccp.corrected'),
+      ]
     : [words.terms(check)];
 
   return (

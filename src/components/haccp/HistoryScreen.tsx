@@ -179,7 +179,7 @@ export function HistoryScreen(): ReactNode {
   if (clock.data) return <History today={clock.data.today} />;
   return (
     <Screen title={t('haccp.history.title')} parent="/haccp">
-      <Loaded query={clock}>{() => null}</Loaded>
+      <Loaded query={clock} />
     </Screen>
   );
 }

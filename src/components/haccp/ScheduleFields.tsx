@@ -1,3 +1,4 @@
+import { toggled } from '@brunoise/core/collections';
 import {
   FREQUENCIES,
   MOST_DUE_TIMES,
@@ -75,8 +76,6 @@ function Weekdays({ form: { control }, single }: Props & { single: boolean }): R
   const { field, fieldState } = useController({ control, name: 'weekdays' });
   const chosen = field.value ?? [];
   const label = t(single ? 'haccp.tasks.day' : 'haccp.tasks.days');
-  const toggled = (day: number): number[] =>
-    chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day];
   return (
     <Field label={label} error={fieldState.error?.message}>
       <Inline wrap role={single ? 'radiogroup' : 'group'} aria-label={label}>
@@ -86,7 +85,7 @@ function Weekdays({ form: { control }, single }: Props & { single: boolean }): R
             role={single ? 'radio' : 'checkbox'}
             label={weekdayName(day)}
             selected={chosen.includes(day)}
-            onPress={() => field.onChange(single ? [day] : toggled(day))}
+            onPress={() => field.onChange(single ? [day] : toggled(chosen, day))}
           />
         ))}
       </Inline>

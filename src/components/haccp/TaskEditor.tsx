@@ -1,4 +1,4 @@
-import { Refusal } from '@brunoise/core/contract/errors';
+import { isStaleRevision } from '@brunoise/core/contract/errors';
 import {
   TASK_KINDS,
   taskInput,
@@ -167,7 +167,7 @@ export function EditTaskScreen(): ReactNode {
     );
   }
 
-  const overtaken = update.error instanceof Refusal && update.error.code === 'stale_revision';
+  const overtaken = isStaleRevision(update.error);
   const { revision } = (overtaken && latest) || task;
   const usualLabel = task.active ? undefined : t('haccp.tasks.restore');
   return (

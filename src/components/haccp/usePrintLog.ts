@@ -8,7 +8,7 @@ import type { KitchenClock } from '@/hooks/useKitchenClock';
 import { useServices } from '@/hooks/useServices';
 import { i18n } from '@/locales/i18n';
 import { html, type Markup } from '@/printing/html';
-import { printablePage } from '@/printing/page';
+import { fact, printablePage } from '@/printing/page';
 import { dayTitle, useCheckWords, type CheckWords } from './useCheckWords';
 
 const { t } = i18n;
@@ -86,9 +86,9 @@ export function usePrintLog({ from, to }: Period): (found: Checks) => Promise<vo
   return ({ checks, clock }) => {
     const { done, missed, flagged, total } = tally(checks);
     const facts = [
-      [t('haccp.status.done'), t('haccp.history.share', { done, total })],
-      [t('haccp.status.missed'), missed],
-      [t('haccp.flagged'), flagged],
+      fact(t('haccp.status.done'), t('haccp.history.share', { done, total })),
+      fact(t('haccp.status.missed'), String(missed)),
+      fact(t('haccp.flagged'), String(flagged)),
     ];
     const days = [...groupBy(checks, ({ date }) => date)];
     return documents.print(
@@ -104,15 +104,7 @@ export function usePrintLog({ from, to }: Period): (found: Checks) => Promise<vo
           when: clock.moment(new Date().toISOString()),
           name: member.display_name,
         }),
-        body: html`<dl class="facts">
-            ${facts.map(
-              ([name, value]) =>
-                html`<div>
-                  <dt>${name}</dt>
-                  <dd>${value}</dd>
-                </div>`,
-            )}
-          </dl>
+        body: html`<dl class="facts">${facts}</dl>
           ${days.map((one) => dayTable(one, clock, words))}`,
       }),
     );

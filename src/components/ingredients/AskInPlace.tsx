@@ -82,14 +82,12 @@ export function AskPrice({
 interface ConversionProps {
   item: Ingredient | RecipeRow;
   unit: string;
-  /** Why it is asked, where that is not for a recipe's line. */
-  message?: string;
 }
 
 const answer = z.object({ size: quantityInput });
 
 /** Asks for the fact that would let `unit` be used with an ingredient or a recipe, and saves it. */
-export function AskConversion({ item, unit, message }: ConversionProps): ReactNode {
+export function AskConversion({ item, unit }: ConversionProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const updateIngredient = useUpdateIngredient();
@@ -110,9 +108,7 @@ export function AskConversion({ item, unit, message }: ConversionProps): ReactNo
   return (
     <Notice
       tone="pending"
-      message={
-        message ?? t('ingredients.ask.sizeHint', { name: item.name, unit: format.unit(unit) })
-      }
+      message={t('ingredients.ask.sizeHint', { name: item.name, unit: format.unit(unit) })}
     >
       <FormProvider {...form}>
         <SizeFields question={question} onSubmit={save} />

@@ -1,4 +1,4 @@
-import { Refusal } from '@brunoise/core/contract/errors';
+import { isStaleRevision } from '@brunoise/core/contract/errors';
 import type { Ingredient, IngredientInput } from '@brunoise/core/contract/ingredients';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -55,13 +55,12 @@ export function EditIngredientScreen(): ReactNode {
   if (!start.data) {
     return (
       <Screen title={t('ingredients.edit')} parent="/ingredients">
-        <Loaded query={start}>{() => null}</Loaded>
+        <Loaded query={start} />
       </Screen>
     );
   }
 
-  // Once told that a colleague saved first, the member may knowingly save over that.
-  const overtaken = update.error instanceof Refusal && update.error.code === 'stale_revision';
+  const overtaken = isStaleRevision(update.error);
   const { revision } = (overtaken && latest.data) || start.data;
   return (
     <IngredientEditor

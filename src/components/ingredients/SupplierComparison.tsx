@@ -9,15 +9,15 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
-import { Loaded, together } from '@/components/ui/Loaded';
+import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { toast } from '@/components/ui/toast';
+import { together } from '@/hooks/loading';
 import { useFormat } from '@/hooks/useFormat';
-import { useAdoptPrice, useVoidPrice } from '@/hooks/usePrices';
 import { useSupplierProducts, useSuppliers } from '@/hooks/useSuppliers';
 import { space } from '@/theme/tokens';
+import { useSwitchSupplier } from './useSwitchSupplier';
 
 interface QuoteProps {
   ingredient: Ingredient;
@@ -29,16 +29,8 @@ interface QuoteProps {
 function Quote({ ingredient, entry, product, name }: QuoteProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const adopt = useAdoptPrice();
-  const voidPrice = useVoidPrice();
   const { id, base_unit } = ingredient;
-
-  const buy = async (): Promise<void> => {
-    const copy = await adopt.mutateAsync({ params: { id, price_id: entry.id } });
-    toast.done(t('ingredients.compare.switched', { name }), () =>
-      voidPrice.mutateAsync({ params: { id, price_id: copy.id } }),
-    );
-  };
+  const switching = useSwitchSupplier(id, entry.id, t('ingredients.compare.switched', { name }));
   return (
     <View>
       <Row
@@ -61,8 +53,7 @@ function Quote({ ingredient, entry, product, name }: QuoteProps): ReactNode {
             kind="outline"
             label={t('ingredients.compare.buy')}
             aria-label={t('ingredients.compare.buyFrom', { name })}
-            busy={adopt.isPending}
-            onPress={() => buy().catch(toast.failed)}
+            {...switching}
           />
         </View>
       )}

@@ -3,6 +3,7 @@ import type { Standing } from '@brunoise/core/margins/standing';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import { useSwitchSupplier } from '@/components/ingredients/useSwitchSupplier';
 import { marginWords } from '@/components/recipes/wording';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useFixes, useUndoMenuPrice } from '@/hooks/useMargins';
-import { useAdoptPrice, useVoidPrice } from '@/hooks/usePrices';
 import { useAmendRecipe } from '@/hooks/useRecipes';
 import { FromTo } from './FromTo';
 
@@ -106,17 +106,10 @@ interface SupplierProps {
 function CheaperSupplier({ fix, complete, stale }: SupplierProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const adopt = useAdoptPrice();
-  const voidPrice = useVoidPrice();
   const { ingredient_id: id, price_id, base_unit } = fix;
   const names = { ingredient: fix.ingredient_name, supplier: fix.supplier_name };
 
-  const apply = async (): Promise<void> => {
-    const copy = await adopt.mutateAsync({ params: { id, price_id } });
-    toast.done(t('margins.fixes.switched', names), () =>
-      voidPrice.mutateAsync({ params: { id, price_id: copy.id } }),
-    );
-  };
+  const switching = useSwitchSupplier(id, price_id, t('margins.fixes.switched', names));
   return (
     <Fix
       icon="storefront-outline"
@@ -131,8 +124,8 @@ function CheaperSupplier({ fix, complete, stale }: SupplierProps): ReactNode {
         kind="outline"
         label={t('margins.fixes.switch')}
         aria-label={t('margins.fixes.switchTo', names)}
-        busy={adopt.isPending || stale}
-        onPress={() => apply().catch(toast.failed)}
+        busy={switching.busy || stale}
+        onPress={switching.onPress}
       />
     </Fix>
   );

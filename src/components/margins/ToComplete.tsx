@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AskConversion, AskPrice } from '@/components/ingredients/AskInPlace';
 import { Button } from '@/components/ui/Button';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Column } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
@@ -15,7 +16,6 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useIngredient } from '@/hooks/useIngredients';
 import { useMenuGaps } from '@/hooks/useMargins';
-import { Disclosure } from './Disclosure';
 import { ShortList } from './ShortList';
 import { someNames } from './wording';
 

@@ -28,10 +28,7 @@ function useByline({ item, clock }: Props): string | null {
   if (item.done_at) {
     return t('floor.mise.doneBy', {
       name: item.done_by_name ?? t('floor.colleague'),
-      time:
-        clock.dayOf(item.done_at) === item.date
-          ? clock.time(item.done_at)
-          : clock.moment(item.done_at),
+      time: clock.timeOn(item.date, item.done_at),
     });
   }
   if (item.assignee_id === member.id) return t('floor.mise.forYou');

@@ -15,24 +15,16 @@ interface Props {
   use?: PhotoUse;
   /** How many the library may give at once. */
   most?: number;
-  /** Opens the camera at once. */
-  camera?: boolean;
   /** Given the photos, shrunk and ready to upload, just before the sheet closes. */
   onPhotos(photos: LocalFile[]): void;
   onClose(): void;
 }
 
 /** Gets photos from the camera or the library. */
-export function PhotoSheet({
-  use = 'snapshot',
-  most = 1,
-  camera = false,
-  onPhotos,
-  onClose,
-}: Props): ReactNode {
+export function PhotoSheet({ use = 'snapshot', most = 1, onPhotos, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { photos } = useServices();
-  const [shooting, setShooting] = useState(camera);
+  const [shooting, setShooting] = useState(false);
   const take = useMutation({
     async mutationFn(pictures: Picture[] | Promise<Picture[]>) {
       const files: LocalFile[] = [];

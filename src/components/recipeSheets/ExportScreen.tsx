@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shell/Screen';
 import { Card } from '@/components/ui/Card';
+import { NeedsConnection } from '@/components/ui/Failure';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { CsvButton } from './CsvButton';
-import { Offline } from './Offline';
 
 const EXPORTS = ['exportRecipes', 'exportIngredients'] as const;
 
@@ -15,7 +15,7 @@ export function ExportScreen(): ReactNode {
   const date = dayjs().format('YYYY-MM-DD');
   return (
     <Screen title={t('recipeSheets.exportTitle')} parent="/recipes">
-      <Offline />
+      <NeedsConnection brief />
       {EXPORTS.map((call) => (
         <Card key={call}>
           <Section

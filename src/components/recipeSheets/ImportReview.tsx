@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Failure } from '@/components/ui/Failure';
+import { Failure, NeedsConnection } from '@/components/ui/Failure';
 import { Loaded } from '@/components/ui/Loaded';
 import { useOnline } from '@/hooks/useOnline';
 import { useImportPreview, useImportRecipes, type UploadedSheet } from '@/hooks/useRecipeSheets';
-import { Offline } from './Offline';
 import { PickButton } from './PickButton';
 import { PreviewList } from './PreviewList';
 import { PreviewSummary } from './PreviewSummary';
@@ -34,7 +33,7 @@ export function ImportReview({ sheet, onPicked, onImported }: Props): ReactNode 
 
   const footer = (
     <>
-      {preview.data && <Offline />}
+      {preview.data && <NeedsConnection brief />}
       <Failure error={apply.error} />
       {count > 0 && (
         <Button

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shell/Screen';
 import { RowGroup } from '@/components/ui/Card';
+import { NeedsConnection } from '@/components/ui/Failure';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import type { UploadedSheet } from '@/hooks/useRecipeSheets';
 import { CsvButton } from './CsvButton';
-import { Offline } from './Offline';
 import { PickButton } from './PickButton';
 
 const RULES = [
@@ -24,7 +24,7 @@ export function ImportStart({ onPicked }: { onPicked(sheet: UploadedSheet): void
       parent="/recipes"
       footer={<PickButton label={t('recipeSheets.chooseFile')} onPicked={onPicked} />}
     >
-      <Offline />
+      <NeedsConnection brief />
       <Section title={t('recipeSheets.intro')} hint={t('recipeSheets.introHint')}>
         <RowGroup>
           {RULES.map(([rule, icon]) => (

@@ -7,9 +7,9 @@ import { costWords, marginWords, outputWords, timerWords } from '@/components/re
 import type { Formats } from '@/hooks/useFormat';
 import { i18n } from '@/locales/i18n';
 import { html, type Markup } from '@/printing/html';
-import { printablePage } from '@/printing/page';
+import { fact, printablePage } from '@/printing/page';
 
-export interface Card {
+interface CardContents {
   recipe: Recipe;
   book: Book<Ingredient, Recipe>;
   format: Formats;
@@ -17,14 +17,7 @@ export interface Card {
   footer: string;
 }
 
-function fact(name: string, value: string, tone = ''): Markup {
-  return html`<div>
-    <dt>${name}</dt>
-    <dd class="${tone}">${value}</dd>
-  </div>`;
-}
-
-function costFacts({ recipe, book, format }: Card): Markup {
+function costFacts({ recipe, book, format }: CardContents): Markup {
   const { t } = i18n;
   const cost = book.costOf(recipe.id);
   const { costPerPortion, margin, complete } = earningsOf(recipe, cost);
@@ -59,7 +52,7 @@ function costFacts({ recipe, book, format }: Card): Markup {
   return html`<dl class="facts thirds">${facts}</dl>`;
 }
 
-function lineRow(line: RecipeLine, { book, format, withCosts }: Card): Markup {
+function lineRow(line: RecipeLine, { book, format, withCosts }: CardContents): Markup {
   const item =
     book.ingredients.get(line.ingredient_id ?? '') ?? book.recipes.get(line.sub_recipe_id ?? '');
   const remark = [line.note, line.as_bought && i18n.t('recipeSheets.card.asBought')]
@@ -80,7 +73,7 @@ function stepItem({ text, timer_s }: RecipeStep): Markup {
 }
 
 /** A page to print. Without costs it holds no money at all, so that it can hang where cooks work. */
-export function recipeCard(card: Card): string {
+export function recipeCard(card: CardContents): string {
   const { recipe, format, withCosts, footer } = card;
   const { t } = i18n;
   const lines = html`<table>

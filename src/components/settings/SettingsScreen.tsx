@@ -93,7 +93,7 @@ export function SettingsScreen(): ReactNode {
   if (settings.data) return <SettingsForm settings={settings.data} />;
   return (
     <Screen title={t('shell.places.settings')}>
-      <Loaded query={settings}>{() => null}</Loaded>
+      <Loaded query={settings} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { toggled } from '@brunoise/core/collections';
 import type { Location } from '@brunoise/core/contract/identity';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +16,15 @@ interface Props {
 export function LocationsField({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const label = t('account.staff.locations');
-  const renderPill = ({ id, name }: Location): ReactNode => {
-    const selected = value.includes(id);
-    const toggle = (): void =>
-      onChange(selected ? value.filter((other) => other !== id) : [...value, id]);
-    return <Pill key={id} role="checkbox" label={name} selected={selected} onPress={toggle} />;
-  };
+  const renderPill = ({ id, name }: Location): ReactNode => (
+    <Pill
+      key={id}
+      role="checkbox"
+      label={name}
+      selected={value.includes(id)}
+      onPress={() => onChange(toggled(value, id))}
+    />
+  );
   return (
     <Field label={label} hint={value.length === 0 ? t('account.staff.noLocationHint') : undefined}>
       <Loaded compact query={useLocations()}>

@@ -1,9 +1,9 @@
 import type { StaffMember } from '@brunoise/core/contract/staff';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AskFirstButton } from '@/components/account/AskFirst';
 import { PasskeyList } from '@/components/account/PasskeyList';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/Confirm';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -40,7 +40,7 @@ export function MemberAccess({ member }: { member: StaffMember }): ReactNode {
       hint={t('account.staff.signedInOn', { count: sessions })}
     >
       {sessions > 0 && (
-        <AskFirstButton
+        <ConfirmButton
           kind="outline"
           icon="log-out-outline"
           title={t('account.staff.signOutTitle', { name })}
@@ -49,7 +49,7 @@ export function MemberAccess({ member }: { member: StaffMember }): ReactNode {
           onConfirm={() => signOut.mutateAsync({ params: { id } })}
         />
       )}
-      <AskFirstButton
+      <ConfirmButton
         icon="person-remove-outline"
         title={t('account.staff.deactivateTitle', { name })}
         message={t('account.staff.deactivateMessage')}

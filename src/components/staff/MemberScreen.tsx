@@ -4,19 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { PersonCard } from '@/components/account/Person';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
-import { Loaded, together } from '@/components/ui/Loaded';
+import { Loaded } from '@/components/ui/Loaded';
+import { together } from '@/hooks/loading';
 import { useLocations } from '@/hooks/useLocations';
 import { useMember } from '@/hooks/useStaff';
 import { Deactivated, MemberAccess, MemberPasskeys } from './MemberAccess';
 import { MemberSheet } from './MemberSheet';
 import { PendingInvite } from './PendingInvite';
-import { useStanding } from './useStanding';
+import { useRoleWords } from './useRoleWords';
 
 export function MemberScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const page = together(useMember(id), useLocations());
-  const standing = useStanding();
+  const roleWords = useRoleWords();
   const [editing, setEditing] = useState(false);
   return (
     <Screen
@@ -35,7 +36,7 @@ export function MemberScreen(): ReactNode {
       <Loaded query={page}>
         {([member, locations]) => (
           <>
-            <PersonCard member={member} detail={standing(member, locations)} />
+            <PersonCard member={member} detail={roleWords(member, locations)} />
             {!member.active && <Deactivated id={id} />}
             {!member.invite && <MemberPasskeys id={id} />}
             {member.active &&

@@ -4,7 +4,7 @@ import { ROLES } from '@brunoise/core/roles';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EMAIL_KEYBOARD } from '@/components/account/emailKeyboard';
+import { EMAIL_KEYBOARD } from '@/components/form/emailKeyboard';
 import { FormChoice, FormText } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/FormSheet';
 import { toast } from '@/components/ui/toast';

@@ -1,9 +1,9 @@
 import type { StaffMember } from '@brunoise/core/contract/staff';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AskFirstButton } from '@/components/account/AskFirst';
 import { goBack } from '@/components/shell/places';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/Confirm';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/toast';
@@ -39,7 +39,7 @@ export function PendingInvite({ member, state }: Props): ReactNode {
         busy={resend.isPending}
         onPress={() => resend.mutate({ params: { id } }, { onSuccess, onError: toast.failed })}
       />
-      <AskFirstButton
+      <ConfirmButton
         icon="close-circle-outline"
         title={t('account.staff.withdrawTitle')}
         message={t('account.staff.withdrawMessage', { name })}

@@ -9,15 +9,16 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
-import { Loaded, together } from '@/components/ui/Loaded';
+import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { TextTabs } from '@/components/ui/TextTabs';
+import { together } from '@/hooks/loading';
 import { useIdentity } from '@/hooks/useIdentity';
 import { useLocations } from '@/hooks/useLocations';
 import { useStaff } from '@/hooks/useStaff';
 import { MemberSheet } from './MemberSheet';
 import { INVITE_TONES } from './PendingInvite';
-import { useStanding } from './useStanding';
+import { useRoleWords } from './useRoleWords';
 
 function MemberRow({
   member,
@@ -27,14 +28,14 @@ function MemberRow({
   locations: Location[];
 }): ReactNode {
   const { t } = useTranslation();
-  const standing = useStanding();
+  const roleWords = useRoleWords();
   const { id, invite, active } = member;
   const you = useIdentity().member.id === id && <Badge label={t('account.staff.you')} />;
   return (
     <Row
       leading={<Initials name={member.display_name} />}
       title={member.display_name}
-      detail={standing(member, locations)}
+      detail={roleWords(member, locations)}
       trailing={
         invite && active ? (
           <Badge tone={INVITE_TONES[invite]} label={t(`account.staff.invites.${invite}`)} />

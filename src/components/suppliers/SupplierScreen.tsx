@@ -10,9 +10,10 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
-import { Loaded, together } from '@/components/ui/Loaded';
+import { Loaded } from '@/components/ui/Loaded';
 import { ArchivedNotice, DeleteButton } from '@/components/ui/removal';
 import { Row } from '@/components/ui/Row';
+import { together } from '@/hooks/loading';
 import { useFormat } from '@/hooks/useFormat';
 import { useIngredients } from '@/hooks/useIngredients';
 import {

@@ -9,8 +9,8 @@ export function Failure({ error }: { error: unknown }): ReactNode {
   return error ? <Notice tone="bad" message={failureMessage(error)} /> : null;
 }
 
-/** Shown while offline, in a form that cannot be saved without the server. */
-export function NeedsConnection(): ReactNode {
+/** Shown while offline, where nothing works without the server. Outside a form it is `brief`. */
+export function NeedsConnection({ brief }: { brief?: boolean }): ReactNode {
   const { t } = useTranslation();
   if (useOnline()) return null;
   return (
@@ -18,7 +18,7 @@ export function NeedsConnection(): ReactNode {
       tone="pending"
       icon="cloud-offline-outline"
       title={t('common.needsConnection')}
-      message={t('common.needsConnectionToSave')}
+      message={brief ? undefined : t('common.needsConnectionToSave')}
     />
   );
 }

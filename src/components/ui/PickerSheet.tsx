@@ -21,7 +21,6 @@ export interface PickerProps<T extends Option> {
   describe?(option: T): { detail?: string | null; value?: string | null; icon?: IconName };
   /** Under the list, given what is searched for: a way to add what is missing. */
   footer?(query: string): ReactNode;
-  initialQuery?: string;
   onPick(option: T): void;
   onClose(): void;
 }
@@ -35,11 +34,10 @@ export function PickerSheet<T extends Option>({
   selectedId,
   describe,
   footer,
-  initialQuery = '',
   onPick,
   onClose,
 }: PickerProps<T>): ReactNode {
-  const [query, setQuery] = useState(initialQuery);
+  const [query, setQuery] = useState('');
   const found = useSearch(options, query);
   const renderRow = (option: T): ReactNode => (
     <Row

@@ -9,18 +9,17 @@ import { IconButton } from './IconButton';
 export interface StepperProps extends FieldProps {
   value: number;
   onChange(value: number): void;
-  least?: number;
   most: number;
 }
 
-/** A whole number, stepped or typed. Anything else that is typed is dropped on leaving it. */
-export function Stepper({ value, onChange, least = 1, most, ...field }: StepperProps): ReactNode {
+/** A count from 1, stepped or typed. Anything else that is typed is dropped on leaving it. */
+export function Stepper({ value, onChange, most, ...field }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
   const { label } = field;
   const type = (text: string): void => {
     setTyped(text);
-    if (/^\d+$/.test(text) && Number(text) >= least && Number(text) <= most) onChange(Number(text));
+    if (/^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= most) onChange(Number(text));
   };
   const step = (by: number): void => {
     setTyped(null);
@@ -28,12 +27,12 @@ export function Stepper({ value, onChange, least = 1, most, ...field }: StepperP
   };
   const unusable = Boolean(typed) && Number(typed) !== value;
   return (
-    <Field {...field} error={unusable ? t('common.wholeNumber', { least, most }) : field.error}>
+    <Field {...field} error={unusable ? t('common.wholeNumber', { least: 1, most }) : field.error}>
       <View style={[fieldStyles.box, styles.pill]}>
         <IconButton
           icon="remove"
           label={t('common.less', { label })}
-          disabled={value <= least}
+          disabled={value <= 1}
           onPress={() => step(-1)}
         />
         <TextInput

@@ -1,9 +1,9 @@
 import type { Removal } from '@brunoise/core/contract/fields';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
-import { ConfirmSheet } from './ConfirmSheet';
+import { ConfirmButton } from './Confirm';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { toast } from './toast';
@@ -25,25 +25,20 @@ export function DeleteButton({
   onDeleted,
 }: DeleteProps): ReactNode {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
   const remove = async (): Promise<void> => {
     const { archived } = await onDelete();
     toast.done(t(archived ? 'common.archivedForHistory' : 'common.deleted', { name }));
     onDeleted();
   };
   return (
-    <>
-      <Button kind="danger" icon="trash-outline" label={label} onPress={() => setAsking(true)} />
-      {asking && (
-        <ConfirmSheet
-          title={t('common.deleteTitle', { name })}
-          message={message}
-          confirmLabel={t('common.delete')}
-          onConfirm={remove}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      icon="trash-outline"
+      label={label}
+      title={t('common.deleteTitle', { name })}
+      message={message}
+      confirmLabel={t('common.delete')}
+      onConfirm={remove}
+    />
   );
 }
 

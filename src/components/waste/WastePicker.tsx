@@ -3,9 +3,10 @@ import type { FloorItem } from '@brunoise/core/contract/cooking';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Loaded, together } from '@/components/ui/Loaded';
+import { Loaded } from '@/components/ui/Loaded';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { Sheet } from '@/components/ui/Sheet';
+import { together } from '@/hooks/loading';
 import { useFloorIngredients, useFloorRecipes } from '@/hooks/useCooking';
 
 interface Props {

@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Add',
   archived: 'Archived',
   all: 'All',
   back: 'Back',

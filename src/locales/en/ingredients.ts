@@ -49,7 +49,6 @@ export const ingredients = {
     inUse: 'Price in use',
     since: '{{pack}}, since {{day}}',
     afterTrim: 'After trim',
-    yieldOf: '{{share}} yield',
   },
 
   ask: {

@@ -12,11 +12,11 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { NeedsConnection } from '@/components/ui/Failure';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { useOnline } from '@/hooks/useOnline';
 import { radius, space } from '@/theme/tokens';
 import { EarningsBadge } from '../MarginBadge';
 import { MarginMeter } from '../MarginMeter';
@@ -80,7 +80,6 @@ interface Props {
 export function CostBar({ busy, onSave, remedy }: Props): ReactNode {
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: useDraftForm().control });
-  const online = useOnline();
   const { root, lines, ...fields } = errors;
   const message =
     root?.message ??
@@ -89,9 +88,7 @@ export function CostBar({ busy, onSave, remedy }: Props): ReactNode {
       : lines && t('recipes.editor.checkLines'));
   return (
     <>
-      {!online && !root && (
-        <Notice tone="pending" icon="cloud-offline-outline" title={t('common.needsConnection')} />
-      )}
+      {!root && <NeedsConnection brief />}
       {message && (
         <Notice tone="bad" message={message}>
           {remedy}

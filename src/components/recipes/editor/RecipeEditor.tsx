@@ -1,4 +1,4 @@
-import { Refusal } from '@brunoise/core/contract/errors';
+import { isNotFound } from '@brunoise/core/contract/errors';
 import type { Recipe } from '@brunoise/core/contract/recipes';
 import { blankDraft, draftOf } from '@brunoise/core/recipes/draft';
 import { Pantry } from '@brunoise/core/recipes/pantry';
@@ -6,7 +6,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shell/Screen';
-import { Loaded, together, type Loading } from '@/components/ui/Loaded';
+import { Loaded } from '@/components/ui/Loaded';
+import { together, type Loading } from '@/hooks/loading';
 import { usePantryContents } from '@/hooks/usePantryContents';
 import { keptDraft } from '@/hooks/useRecipeDrafts';
 import { useRecipe } from '@/hooks/useRecipes';
@@ -37,9 +38,7 @@ function RecipeEditor({
       <Screen title={editor.title} parent="/recipes">
         <Loaded
           query={together<unknown[]>(ingredients, recipes, settings, ...(source ? [source] : []))}
-        >
-          {() => null}
-        </Loaded>
+        />
       </Screen>
     );
   }
@@ -85,7 +84,7 @@ export function EditRecipeScreen(): ReactNode {
   const source = useRecipe(id, { once: true });
   const [hadDraft] = useState(() => keptDraft(path) !== undefined);
   // The draft of a recipe that was deleted meanwhile can still be saved, as a new one.
-  if (hadDraft && source.error instanceof Refusal && source.error.status === 404) {
+  if (hadDraft && isNotFound(source.error)) {
     return <RecipeEditor title={t('recipes.editor.new')} path={path} />;
   }
   return <RecipeEditor title={t('recipes.editor.edit')} path={path} id={id} source={source} />;

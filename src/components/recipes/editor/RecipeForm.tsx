@@ -1,4 +1,4 @@
-import { Refusal } from '@brunoise/core/contract/errors';
+import { isStaleRevision } from '@brunoise/core/contract/errors';
 import { draftSchema, type RecipeDraft } from '@brunoise/core/recipes/draft';
 import type { Pantry } from '@brunoise/core/recipes/pantry';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -68,7 +68,7 @@ export function RecipeForm({ title, path, id, pantry, vatChosen, startFrom }: Pr
     if (!form.getFieldState('name').invalid) lines.current?.showFault();
   };
 
-  const overtaken = saving.error instanceof Refusal && saving.error.code === 'stale_revision';
+  const overtaken = isStaleRevision(saving.error);
   const remedy = overtaken && (
     <Inline wrap>
       <Button grow kind="outline" label={t('common.saveOver')} onPress={() => save(true)} />

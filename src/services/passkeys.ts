@@ -32,10 +32,6 @@ export interface Passkeys {
   get(options: RequestOptions): Promise<Assertion>;
 }
 
-export interface SignInServices {
-  passkeys: Passkeys;
-}
-
 const PHONE_TROUBLES: Record<string, PasskeyTrouble> = {
   UserCancelled: 'none',
   NoCredentials: 'none',
@@ -77,6 +73,4 @@ const inBrowser: Passkeys = {
   get: (optionsJSON) => startAuthentication({ optionsJSON }).catch(failInBrowser),
 };
 
-export const deviceSignInServices: SignInServices = {
-  passkeys: Platform.select({ web: inBrowser, default: onPhone }),
-};
+export const devicePasskeys = Platform.select({ web: inBrowser, default: onPhone });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Layout';
-import { Touchable } from '@/components/ui/Touchable';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { Touchable } from './Touchable';
 import { space } from '@/theme/tokens';
 
 interface Props {
