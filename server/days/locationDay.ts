@@ -1,7 +1,7 @@
 import type { Location } from '@brunoise/core/contract/identity';
 import { addDays } from '@brunoise/core/schedule/dates';
 import { Temporal } from 'temporal-polyfill';
-import { dateIn } from '../calendar';
+import { dateIn } from './zone';
 
 export type DayRule = Pick<Location, 'timezone' | 'day_end_hour'>;
 

@@ -1,4 +1,9 @@
-import { QueryFailedError, type EntityManager, type EntitySchema } from 'typeorm';
+import {
+  QueryFailedError,
+  type EntityManager,
+  type EntitySchema,
+  type QueryDeepPartialEntity,
+} from 'typeorm';
 
 /** The rows of a SELECT. For an UPDATE or DELETE with RETURNING, wrap it in a WITH. */
 export function rows<T>(db: EntityManager, sql: string, params: unknown[] = []): Promise<T[]> {
@@ -45,6 +50,15 @@ export async function insertRows<T extends object>(
       [JSON.stringify(values.slice(from, from + ROWS_PER_STATEMENT))],
     );
   }
+}
+
+/** Inserts those rows whose keys are new, so that a replay changes nothing. */
+export async function insertNew<T extends object>(
+  db: EntityManager,
+  entity: EntitySchema<T>,
+  values: QueryDeepPartialEntity<T>[],
+): Promise<void> {
+  await db.createQueryBuilder().insert().into(entity).values(values).orIgnore().execute();
 }
 
 export const FOREIGN_KEY_VIOLATION = '23503';

@@ -1,4 +1,4 @@
-import { dateIn } from '../calendar';
+import { dateIn } from '../days/zone';
 import { oneRow } from '../db/sql';
 import type { Work } from '../work';
 

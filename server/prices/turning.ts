@@ -1,4 +1,4 @@
-import { startOfDate } from '../calendar';
+import { startOfDate } from '../days/zone';
 import { oneRow } from '../db/sql';
 import { enqueue, type Job } from '../jobs/job';
 import type { Work } from '../work';

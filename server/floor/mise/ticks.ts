@@ -1,18 +1,24 @@
 import type { MiseItem, TickInput } from '@brunoise/core/contract/mise';
+import { insertNew } from '../../db/sql';
 import type { Work } from '../../work';
 import { MiseTicks, MiseUnticks } from '../entities';
-import { insertNew } from '../insertNew';
 import { getMiseItem } from './read';
 
 export async function tickMiseItem(work: Work, itemId: string, tick: TickInput): Promise<MiseItem> {
   const { id: item_id } = await getMiseItem(work, itemId);
-  await insertNew(work, MiseTicks, [{ ...tick, item_id, org_id: work.orgId, done_by: work.member?.id }]);
+  await insertNew(work.db, MiseTicks, [
+    { ...tick, item_id, org_id: work.orgId, done_by: work.member?.id },
+  ]);
   return getMiseItem(work, itemId);
 }
 
-export async function untickMiseItem(work: Work, itemId: string, tickIds: string[]): Promise<MiseItem> {
+export async function untickMiseItem(
+  work: Work,
+  itemId: string,
+  tickIds: string[],
+): Promise<MiseItem> {
   const { id: item_id } = await getMiseItem(work, itemId);
   const unticks = tickIds.map((tick_id) => ({ item_id, tick_id, org_id: work.orgId }));
-  await insertNew(work, MiseUnticks, unticks);
+  await insertNew(work.db, MiseUnticks, unticks);
   return getMiseItem(work, itemId);
 }

@@ -6,8 +6,8 @@ import type { PackPrice } from '@brunoise/core/costing/line';
 import { wasteCost } from '@brunoise/core/floor/waste';
 import { toRatio } from '@brunoise/core/numbers/exact';
 import { addDays } from '@brunoise/core/schedule/dates';
-import { dateIn, startOfDate } from '../../calendar';
-import { rows } from '../../db/sql';
+import { dateIn, startOfDate } from '../../days/zone';
+import { insertNew, rows } from '../../db/sql';
 import { findIngredients } from '../../ingredients/read';
 import type { Job, JobRun } from '../../jobs/job';
 import { priceDay } from '../../prices/day';
@@ -15,7 +15,6 @@ import { loadTree } from '../../recipes/read';
 import { inSlices } from '../../slices';
 import type { Work } from '../../work';
 import { WasteCosts, WasteEntries, type WasteRecord } from '../entities';
-import { insertNew } from '../insertNew';
 
 /**
  * The ingredients as they were priced when the waste was logged. A price holds from the start of
@@ -67,7 +66,7 @@ export async function freezeCost(
 ): Promise<void> {
   const exact_cost = await transaction('read', (work) => exactCostOf(work, id));
   await transaction('write', (work) =>
-    insertNew(work, WasteCosts, [{ entry_id: id, org_id: work.orgId, exact_cost }]),
+    insertNew(work.db, WasteCosts, [{ entry_id: id, org_id: work.orgId, exact_cost }]),
   );
 }
 
