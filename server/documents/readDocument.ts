@@ -5,15 +5,14 @@ import { invalid, Refusal } from '@brunoise/core/contract/errors';
 import type { Reading } from '@brunoise/core/documents/reading';
 import type { ReadOptions } from '@brunoise/core/documents/readRows';
 import type { Download } from '../http/handlers';
+import type { Table } from '../tables/table';
 
-export interface ReaderTask extends ReadOptions {
-  files: Download[];
-}
+export type ReaderTask = ({ files: Download[] } & ReadOptions) | { recipeSheet: Buffer };
 
 /** What the reader sends back: word of each page that it starts on, and then one of the others. */
 export type ReaderMessage =
   | { page: number }
-  | { reading: Reading }
+  | { reading: Reading | Table }
   | { refusal: Pick<Refusal, 'status' | 'code' | 'message'> }
   | { error: unknown };
 
@@ -27,13 +26,13 @@ const READER = new URL(`./reader${EXTENSION}`, String(import.meta.url));
 const LOADER = EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
 
 /**
- * Reads a supplier's files in a process of their own, which keeps requests answered meanwhile and
+ * Reads files in a process of their own, which keeps requests answered meanwhile and
  * gives all its memory back. Rejects with a `Refusal` for what cannot be read.
  */
-export async function readDocument(
-  files: Download[],
-  { signal, ...options }: ReadOptions & { signal?: AbortSignal },
-): Promise<Reading> {
+async function runReader<T extends Reading | Table>(
+  task: ReaderTask,
+  signal?: AbortSignal,
+): Promise<T> {
   signal?.throwIfAborted();
   const reader = fork(READER, {
     execArgv: [...LOADER, `--max-old-space-size=${HEAP_MEGABYTES}`],
@@ -45,7 +44,7 @@ export async function readDocument(
   let timer: NodeJS.Timeout | undefined;
   try {
     await once(reader, 'spawn');
-    return await new Promise<Reading>((resolve, reject) => {
+    return await new Promise<T>((resolve, reject) => {
       const giveUp = (why: string): void => reject(invalid(`${why} Try it in smaller parts.`));
       timer = setTimeout(() => giveUp('Reading this took too long.'), TIME_LIMIT_MS);
       reader.on('error', reject);
@@ -56,17 +55,28 @@ export async function readDocument(
       });
       reader.on('message', (message: ReaderMessage) => {
         if ('page' in message) timer?.refresh();
-        else if ('reading' in message) resolve(message.reading);
+        else if ('reading' in message) resolve(message.reading as T);
         else if ('error' in message) reject(message.error);
         else
           reject(
             new Refusal(message.refusal.status, message.refusal.code, message.refusal.message),
           );
       });
-      reader.send({ files, ...options } satisfies ReaderTask);
+      reader.send(task);
     });
   } finally {
     clearTimeout(timer);
     reader.kill('SIGKILL');
   }
+}
+
+export function readDocument(
+  files: Download[],
+  { signal, ...options }: ReadOptions & { signal?: AbortSignal },
+): Promise<Reading> {
+  return runReader({ files, ...options }, signal);
+}
+
+export function readRecipeTableApart(recipeSheet: Buffer): Promise<Table> {
+  return runReader({ recipeSheet });
 }

@@ -9,8 +9,13 @@ function send(message: ReaderMessage): void {
   process.send?.(message);
 }
 
-async function read({ files, ...options }: ReaderTask): Promise<ReaderMessage> {
+async function read(task: ReaderTask): Promise<ReaderMessage> {
   try {
+    if ('recipeSheet' in task) {
+      const { readRecipeTable } = await import('../recipeSheets/table');
+      return { reading: await readRecipeTable(task.recipeSheet) };
+    }
+    const { files, ...options } = task;
     return { reading: readRows(await extractText(files, (page) => send({ page })), options) };
   } catch (error) {
     if (!(error instanceof Refusal)) return { error };

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { distinct } from '@brunoise/core/collections';
 import { invalid, Refusal } from '@brunoise/core/contract/errors';
 import type { RecipeImport, RecipeImportInput } from '@brunoise/core/contract/recipeSheets';
-import { hasRequiredColumns, headerScore } from '@brunoise/core/recipeSheets/columns';
 import { planImport, type Kitchen } from '@brunoise/core/recipeSheets/plan';
 import { namedIn, readSheet, type Sheet } from '@brunoise/core/recipeSheets/sheet';
+import { readRecipeTableApart } from '../documents/readDocument';
 import { createIngredients } from '../ingredients/save';
 import { readFile } from '../media/service';
 import { getSettings } from '../organizations/settings';
@@ -12,13 +12,12 @@ import { recipesAbove, recipesBelow } from '../recipes/graph';
 import { findRecipes } from '../recipes/read';
 import { saveRecipes } from '../recipes/save';
 import { mapInSlices } from '../slices';
-import { checkTables, readTables } from '../tables/readTable';
-import { compareTables } from '../tables/table';
 import type { Work } from '../work';
 import { liveIngredients, liveRecipeNames } from './book';
+import { readRecipeTable } from './table';
 
-/** A row per line: twenty thousand recipes of ten lines. */
-const MOST_ROWS = 200_000;
+/** A CSV of this size is read sooner than a process starts. */
+const QUICK_BYTES = 200_000;
 const MOST_NAMED = 10;
 
 async function openSheet(work: Work, key: string): Promise<Sheet> {
@@ -26,19 +25,9 @@ async function openSheet(work: Work, key: string): Promise<Sheet> {
   if (contentType.startsWith('image/') || contentType === 'application/pdf') {
     throw invalid('This is a photo or a PDF. Recipes are imported from a CSV or an .xlsx file.');
   }
-  const tables = await readTables(bytes, headerScore, MOST_ROWS);
-  const filled = tables.filter(
-    ({ header, rows }) => rows.length > 0 && hasRequiredColumns(header?.cells ?? []),
-  );
-  if (filled.length > 1) {
-    throw invalid(
-      `This workbook has recipes on ${filled.length} sheets. Copy them onto one sheet, one below the other.`,
-    );
-  }
-  const table =
-    filled[0] ?? tables.reduce((a, b) => (compareTables(a, b, headerScore) > 0 ? b : a));
-  checkTables([table], MOST_ROWS);
-  return readSheet(table);
+  // A small workbook can unpack to a hundred megabytes, and would hold up every other request.
+  const quick = contentType === 'text/plain' && bytes.length <= QUICK_BYTES;
+  return readSheet(await (quick ? readRecipeTable(bytes) : readRecipeTableApart(bytes)));
 }
 
 async function kitchenFor(work: Work, sheet: Sheet): Promise<Kitchen> {
