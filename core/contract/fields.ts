@@ -58,7 +58,11 @@ const IN_OUR_TIME = /^(19|2\d)\d\d-/;
 export const day = z.iso.date('Enter a date').regex(IN_OUR_TIME, 'Check the year');
 export const instant = z.iso
   .datetime({ offset: true, error: 'Enter a date and time' })
-  .regex(IN_OUR_TIME, 'Check the year');
+  // In UTC, as it is sent back: an offset can carry it into another year.
+  .refine(
+    (value) => IN_OUR_TIME.test(value.endsWith('Z') ? value : new Date(value).toJSON()),
+    'Check the year',
+  );
 
 /** A yes or no in a query string. */
 export const flag = z.union([z.boolean(), z.stringbool()]);
