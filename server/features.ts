@@ -6,7 +6,10 @@ import { floorRoutes } from './floor/routes';
 import { freezeWasteCost } from './floor/waste/cost';
 import { haccpRoutes } from './haccp/routes';
 import type { Handlers } from './http/handlers';
-import { importJobs, importRoutes } from './imports/routes';
+import { clearImportFiles } from './imports/intake';
+import { readImport } from './imports/reading';
+import { rematchImport } from './imports/rematch';
+import { importRoutes } from './imports/routes';
 import { ingredientRoutes } from './ingredients/routes';
 import type { Job } from './jobs/job';
 import { sendMail } from './mail/outbox';
@@ -45,6 +48,8 @@ export const jobs: Job<unknown>[] = [
   sendMail,
   mailCode,
   answerCodeRequest,
-  ...importJobs,
+  readImport,
+  rematchImport,
+  clearImportFiles,
   freezeWasteCost,
 ];

@@ -49,7 +49,17 @@ export function batchAmount(line: Line, recipe: RecipeMeasures): Exact | null {
   return conversion(line.unit, 'batch', recipe)?.mul(uncut(line.qty)) ?? null;
 }
 
+/** Whether some of what is bought is lost to peeling, boning or trimming. */
+export function hasTrim({ yield_pct }: MeasuredIngredient): boolean {
+  return HUNDRED.gt(yield_pct);
+}
+
+/** The price of one base unit that is left after trimming. */
+export function usablePrice(perBase: string, { yield_pct }: MeasuredIngredient): Exact {
+  return HUNDRED.mul(perBase).div(yield_pct);
+}
+
 /** Whether a line must ask "whole or trimmed?", so that one whole fish is not charged as two. */
 export function asksAboutTrim(unit: string, ingredient: MeasuredIngredient): boolean {
-  return (unit === 'piece' || isNamedUnit(unit)) && HUNDRED.gt(ingredient.yield_pct);
+  return (unit === 'piece' || isNamedUnit(unit)) && hasTrim(ingredient);
 }

@@ -1,6 +1,7 @@
 import { groupBy } from '../collections';
 import { nameKey } from '../paste/names';
-import { OWN_COLUMNS, type Layout, type SheetRow, type TableRow } from './columns';
+import type { TableRow } from '../table';
+import { OWN_COLUMNS, type Layout, type SheetRow } from './columns';
 import { quote, type Findings } from './findings';
 import { withoutGuard } from './formulas';
 

@@ -1,4 +1,5 @@
 import { groupBy } from '../collections';
+import type { TableRow } from '../table';
 import { fold } from '../text';
 import { unitFromWord } from '../units/quantity';
 import { quote, type Findings } from './findings';
@@ -101,11 +102,6 @@ export function hasRequiredColumns(titles: readonly string[]): boolean {
 export function headerScore(cells: string[]): number {
   const { size } = columnsOf(cells);
   return size > 1 ? size : 0;
-}
-
-export interface TableRow {
-  number: number;
-  cells: string[];
 }
 
 export interface Layout {

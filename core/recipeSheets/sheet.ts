@@ -1,15 +1,10 @@
 import { invalid } from '../contract/errors';
+import type { Table } from '../table';
 import { fold } from '../text';
 import { readBlocks, type Block } from './blocks';
-import { readHeader, type Layout, type TableRow } from './columns';
+import { readHeader, type Layout } from './columns';
 import { foldedLineNames } from './drafts';
 import { Findings } from './findings';
-
-interface Table {
-  format: 'csv' | 'xlsx';
-  header: TableRow | null;
-  rows: readonly TableRow[];
-}
 
 export interface Sheet {
   isWorkbook: boolean;

@@ -2,8 +2,8 @@ import type { DocumentText } from '@brunoise/core/documents/documentText';
 import { scoreHeader } from '@brunoise/core/documents/headings';
 import { splitSheet } from '@brunoise/core/documents/sections';
 import { LIMITS } from '@brunoise/core/limits';
+import type { Table } from '@brunoise/core/table';
 import { checkTables, readTables } from '../tables/readTable';
-import type { Table } from '../tables/table';
 
 /** CSV files and workbooks. Every sheet with a header counts, as lists often have one a category. */
 export async function readSheets(files: Buffer[]): Promise<DocumentText> {

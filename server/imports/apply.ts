@@ -11,6 +11,7 @@ import {
   type WholeLine,
 } from '@brunoise/core/imports/remember';
 import { insertRows, rows } from '../db/sql';
+import { ingredientNames } from '../ingredients/read';
 import { createIngredients } from '../ingredients/save';
 import { priceDay } from '../prices/day';
 import { recordPrices, voidPrices } from '../prices/ledger';
@@ -19,7 +20,7 @@ import { SupplierProducts } from '../suppliers/entities';
 import type { Work } from '../work';
 import { changeDocument, getImport, lockDocument, notNow } from './documents';
 import type { DocumentRecord, LineRecord } from './entities';
-import { factsFor, ingredientNames } from './facts';
+import { factsFor } from './facts';
 import { findLines, saveLines, triageLines } from './lines';
 import { relinkLines, rematchWaitingImports } from './rematch';
 

@@ -24,11 +24,6 @@ export function productsOf(work: Work, supplierId: string | null): Promise<Known
   return rows(work.db, `${KNOWN_PRODUCTS} AND p.supplier_id = $1`, [supplierId]);
 }
 
-export function ingredientNames(work: Work): Promise<{ id: string; name: string }[]> {
-  const sql = 'SELECT id, name FROM ingredients WHERE org_id = $1 AND NOT archived ORDER BY name';
-  return rows(work.db, sql, [work.orgId]);
-}
-
 /** The ingredients and products that these lines name, as they stand now. */
 export async function factsFor(
   work: Work,

@@ -8,10 +8,11 @@ import {
 } from '@brunoise/core/imports/matching';
 import { productWords } from '@brunoise/core/imports/wording';
 import { oneRow } from '../db/sql';
+import { ingredientNames } from '../ingredients/read';
 import { mapInSlices } from '../slices';
 import type { Work } from '../work';
 import type { DocumentRecord, LineRecord } from './entities';
-import { factsFor, ingredientNames, productsOf } from './facts';
+import { factsFor, productsOf } from './facts';
 import { triageLines } from './lines';
 
 const DESCRIPTIONS_PER_QUERY = 2000;

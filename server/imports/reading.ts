@@ -8,7 +8,7 @@ import { readDocument } from '../documents/readDocument';
 import type { Download } from '../http/handlers';
 import { enqueue, type Job, type JobRun } from '../jobs/job';
 import { readFile } from '../media/service';
-import { Organizations } from '../organizations/entities';
+import { organizationOf } from '../organizations/identity';
 import { priceDay } from '../prices/day';
 import { mapInSlices } from '../slices';
 import type { Work } from '../work';
@@ -56,7 +56,7 @@ async function storeReading(
   reading: Reading,
 ): Promise<unknown> {
   const { today } = await priceDay(work);
-  const { currency } = await work.db.findOneByOrFail(Organizations, { id: work.orgId });
+  const { currency } = await organizationOf(work);
   const document = await changeDocument(work, unread, {
     status: 'ready',
     supplier_id: unread.supplier_id,

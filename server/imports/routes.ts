@@ -1,18 +1,9 @@
 import type { importCalls } from '@brunoise/core/contract/imports';
 import type { Handlers } from '../http/handlers';
-import type { Job } from '../jobs/job';
 import { applyImport, undoImport } from './apply';
 import { getImport, listImports } from './documents';
-import {
-  chooseColumns,
-  clearImportFiles,
-  createImport,
-  discardImport,
-  retryImport,
-} from './intake';
+import { chooseColumns, createImport, discardImport, retryImport } from './intake';
 import { listLines } from './lines';
-import { readImport } from './reading';
-import { rematchImport } from './rematch';
 import { decideLines, updateImport, updateLine } from './review';
 
 export const importRoutes: Handlers<typeof importCalls> = {
@@ -47,5 +38,3 @@ export const importRoutes: Handlers<typeof importCalls> = {
     return getImport(work, id);
   },
 };
-
-export const importJobs: Job<unknown>[] = [readImport, rematchImport, clearImportFiles];

@@ -48,3 +48,9 @@ export async function getIngredient(work: Work, id: string): Promise<Ingredient>
   if (!ingredient) throw notFound('ingredient');
   return ingredient;
 }
+
+/** Of all that are not archived. */
+export function ingredientNames(work: Work): Promise<{ id: string; name: string }[]> {
+  const sql = 'SELECT id, name FROM ingredients WHERE org_id = $1 AND NOT archived ORDER BY name';
+  return rows(work.db, sql, [work.orgId]);
+}

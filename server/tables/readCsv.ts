@@ -1,4 +1,5 @@
 import { invalid } from '@brunoise/core/contract/errors';
+import type { Table, TableRow } from '@brunoise/core/table';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -10,8 +11,6 @@ import {
   toRow,
   toTable,
   type HeaderScore,
-  type Table,
-  type TableRow,
 } from './table';
 
 /** The comma comes last, so that a tie is not won by decimal commas. */

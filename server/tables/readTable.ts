@@ -1,7 +1,8 @@
 import { invalid } from '@brunoise/core/contract/errors';
+import type { Table } from '@brunoise/core/table';
 import { readCsv } from './readCsv';
 import { readWorkbook } from './readWorkbook';
-import { MOST_COLUMNS, tooManyColumns, tooManyRows, type HeaderScore, type Table } from './table';
+import { MOST_COLUMNS, tooManyColumns, tooManyRows, type HeaderScore } from './table';
 
 const ZIP = '504b0304';
 /** The container of an old .xls, and of an .xlsx with a password. */

@@ -1,5 +1,6 @@
 import { invalid, Refusal, tooLarge } from '@brunoise/core/contract/errors';
 import { isAmbiguous } from '@brunoise/core/numbers/typed';
+import type { Table } from '@brunoise/core/table';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsx from 'read-excel-file/universal';
 import {
@@ -9,7 +10,6 @@ import {
   toRow,
   toTable,
   type HeaderScore,
-  type Table,
 } from './table';
 
 const MOST_UNPACKED_BYTES = 120 * 1024 * 1024;

@@ -1,12 +1,7 @@
 import type { AlertPage, PriceAlert } from '@brunoise/core/contract/alerts';
-import {
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { keyOf, useCall, useSave, type Save } from './calls';
+import { usePages, type Paged } from './usePages';
 import { useServices } from './useServices';
 
 const DISHES_NAMED = 3;
@@ -15,16 +10,12 @@ const ALERTS_PER_PAGE = 50;
 const RECHECK_MS = 60_000;
 
 /** The latest first, a page at a time: a kitchen's alerts only grow. */
-export function useAlerts(unseen: boolean): UseInfiniteQueryResult<InfiniteData<AlertPage>> {
+export function useAlerts(unseen: boolean): Paged<AlertPage> {
   const { backend } = useServices();
   const query = { unseen, limit: ALERTS_PER_PAGE, most_affected: DISHES_NAMED };
-  return useInfiniteQuery({
-    queryKey: keyOf('listPriceAlerts', { query }),
-    queryFn: ({ pageParam }) => backend.listPriceAlerts({ query: { ...query, cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next_cursor,
-    subscribed: useIsFocused(),
-  });
+  return usePages(keyOf('listPriceAlerts', { query }), (cursor) =>
+    backend.listPriceAlerts({ query: { ...query, cursor } }),
+  );
 }
 
 export function useLatestUnseenAlerts(): UseQueryResult<AlertPage> {

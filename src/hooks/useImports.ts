@@ -4,19 +4,18 @@ import type {
   ImportLine,
   LineFilter,
 } from '@brunoise/core/contract/imports';
+import type { Page } from '@brunoise/core/contract/paging';
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useMutation,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { LocalFile } from '@/services/backend';
 import { keyOf, useCall, useList, useSave, type Save } from './calls';
 import { useUpload } from './useMedia';
+import { usePages, type Paged } from './usePages';
 import { useServices } from './useServices';
 
 const POLL_MS = { one: 750, list: 2000 };
@@ -41,23 +40,15 @@ export function useImport(id: string): UseQueryResult<ImportDocument> {
 }
 
 /** A page at a time and searched on the server, since a price list may have 50,000 lines. */
-export function useImportLines(
-  id: string,
-  filter: LineFilter,
-): UseInfiniteQueryResult<ImportLine[]> {
+export function useImportLines(id: string, filter: LineFilter): Paged<Page<ImportLine>> {
   const { backend } = useServices();
   const params = { id };
-  return useInfiniteQuery({
-    queryKey: keyOf('listImportLines', { params, query: filter }),
-    queryFn: ({ pageParam: cursor }) =>
+  return usePages(
+    keyOf('listImportLines', { params, query: filter }),
+    (cursor) =>
       backend.listImportLines({ params, query: { ...filter, cursor, limit: LINES_PER_PAGE } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next_cursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
-    gcTime: 0,
-  });
+    { placeholderData: keepPreviousData, gcTime: 0 },
+  );
 }
 
 type NewImport = Omit<ImportInput, 'file_keys'> & { files: LocalFile[] };

@@ -22,7 +22,8 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
-export const space = { none: 0, xs: 4, sm: 8, md: 16, lg: 24 } as const;
+/** `inset` is the room within a field, a row or a notice. */
+export const space = { none: 0, xs: 4, sm: 8, inset: 12, md: 16, lg: 24 } as const;
 export type Space = keyof typeof space;
 
 export const radius = { small: 6, field: 12, card: 16, sheet: 24, pill: 999 } as const;

@@ -1,7 +1,5 @@
-import { dish, enterBook, ingredient, sub } from '../support/book';
+import { dish, enterBook, grams, ingredient, sub } from '../support/book';
 import { button, expect, expectAccessible, field, openAs, sheet, test, text } from './fixtures';
-
-const grams = (name, qty) => ({ ingredient: name, qty, unit: 'g' });
 
 test('butter rises, and its alert leads to why a dish moved and to the price that mends it', async ({
   page,

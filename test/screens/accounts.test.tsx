@@ -1,6 +1,6 @@
 import { notFound, Refusal } from '@brunoise/core/contract/errors';
 import { PASSKEY_REFUSED } from '@brunoise/core/contract/webauthn';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Passkey } from 'react-native-passkey';
 import { Unreachable } from '@/services/backend';
@@ -8,9 +8,9 @@ import { devicePasskeys } from '@/services/passkeys';
 import { keepDraft, useDraftStore } from '@/stores/drafts';
 import { createFakeBackend } from '../fake/backend';
 import { enterBook, ingredient } from '../support/book';
+import { press } from './gestures';
 import { renderApp } from './renderApp';
 
-const press = async (label) => fireEvent.press(await screen.findByText(label));
 const reachToday = () => screen.findByRole('heading', { name: 'Today' });
 
 test("sign-in explains each failure of the phone's prompt or the server, and then gets in", async () => {

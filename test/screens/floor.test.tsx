@@ -3,6 +3,7 @@ import { useTimerStore } from '@/stores/timers';
 import { createFakeBackend } from '../fake/backend';
 import { dish, enterBook, ingredient, sub } from '../support/book';
 import { plan, tick, wasteOf } from '../support/floor';
+import { pass } from './gestures';
 import { renderApp } from './renderApp';
 
 async function cooksKitchen(prepare) {
@@ -13,7 +14,6 @@ async function cooksKitchen(prepare) {
   return { backend, kitchen, made };
 }
 
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const sent = (backend, call) =>
   backend.received.filter(({ name }) => name === call).map(({ input }) => input.body);
 

@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Unreachable } from '@/services/backend';
 import { createFakeBackend } from '../fake/backend';
 import { enterBook, ingredient } from '../support/book';
+import { press } from './gestures';
 import { renderApp } from './renderApp';
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-
-async function press(name) {
-  const button = await screen.findByText(name);
-  await act(async () => fireEvent.press(button));
-}
 
 async function pickFile(backend) {
   const services = await renderApp(backend, '/imports');

@@ -8,9 +8,9 @@ import { deviceQueuedPhotos } from '@/services/queuedPhotos';
 import { useSessionStore } from '@/stores/session';
 import { createFakeBackend } from '../fake/backend';
 import { addTask, checksAt, signOffOf } from '../support/checks';
+import { pass } from './gestures';
 import { renderApp } from './renderApp';
 
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const callsOf = (backend, call) => backend.received.filter(({ name }) => name === call);
 const readings = ({ tables }) => tables.haccpRecords.all().map(({ value_c }) => value_c);
 

@@ -1,18 +1,15 @@
 import { FIRST_SETTINGS } from '@brunoise/core/contract/settings';
 import { draftOf } from '@brunoise/core/recipes/draft';
 import { Pantry } from '@brunoise/core/recipes/pantry';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Unreachable } from '@/services/backend';
 import { keepDraft, useDraftStore } from '@/stores/drafts';
 import { createFakeBackend } from '../fake/backend';
 import { changeRecipe, dish, enterBook, ingredient, sub } from '../support/book';
+import { press } from './gestures';
 import { renderApp } from './renderApp';
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (words) => {
-  const control = await screen.findByText(words);
-  await act(async () => fireEvent.press(control));
-};
 
 test('a whole fish is asked about, and not charged as two', async () => {
   const backend = createFakeBackend();

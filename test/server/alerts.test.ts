@@ -1,12 +1,19 @@
 import { recordPrices, voidPrices } from '@brunoise/server/prices/ledger';
 import { describe, expect, test } from 'vitest';
-import { changeIngredient, dish, enterBook, ingredient, setPrice, sub } from '../support/book';
+import {
+  changeIngredient,
+  dish,
+  enterBook,
+  grams,
+  ingredient,
+  setPrice,
+  sub,
+} from '../support/book';
 import { createKitchen } from '../support/kitchen';
 import { useTestServer } from '../support/server';
 
 const server = useTestServer();
 
-const grams = (name, qty) => ({ ingredient: name, qty, unit: 'g' });
 const atTen = { selling_price: '10' };
 
 /** Butter at 10.00 a kg, and toast that takes 300 g of it: exactly on its target of 70%. */

@@ -6,6 +6,7 @@ import {
   changeRecipe,
   dish,
   enterBook,
+  grams,
   ingredient,
   setPrice,
   sub,
@@ -15,7 +16,6 @@ import { useTestServer } from '../support/server';
 
 const server = useTestServer();
 
-const grams = (name, qty) => ({ ingredient: name, qty, unit: 'g' });
 const line = ({ id }, qty) => ({ ingredient_id: id, qty, unit: 'g' });
 
 /** A steak that costs 7.00: 6.00 of beef after trim, and 1.00 of butter through its sauce. */

@@ -8,6 +8,11 @@ export function ingredient(name, pricePerKg = null, more = {}) {
   };
 }
 
+/** A line of so many grams of an ingredient. */
+export function grams(name, qty) {
+  return { ingredient: name, qty, unit: 'g' };
+}
+
 /** A dish of one portion. Its lines name an `ingredient` or a `recipe`. */
 export function dish(name, lines, more = {}) {
   return { name, type: 'dish', yield_qty: '1', yield_unit: 'portion', portions: 1, lines, ...more };

@@ -40,12 +40,9 @@ export function AlertsScreen(): ReactNode {
   const [onlyUnseen, setOnlyUnseen] = useState(false);
   const alerts = useAlerts(onlyUnseen);
   const markAll = useMarkAlertsSeen();
-  const firstPage = alerts.data?.pages[0];
+  const { firstPage } = alerts;
   const latest = firstPage?.unseen_count ? firstPage.items[0] : undefined;
 
-  const loadEarlier = (): void => {
-    if (alerts.hasNextPage && !alerts.isFetching) void alerts.fetchNextPage();
-  };
   return (
     <Screen
       fixed
@@ -72,14 +69,14 @@ export function AlertsScreen(): ReactNode {
         onChange={setOnlyUnseen}
       />
       <Loaded query={alerts}>
-        {({ pages }) => (
+        {(items) => (
           <List
             topKey={String(onlyUnseen)}
-            items={pages.flatMap(({ items }) => items)}
+            items={items}
             renderRow={(alert) => <AlertRow alert={alert} markNew={!onlyUnseen} />}
             empty={<NoAlerts onlyUnseen={onlyUnseen} />}
-            footer={alerts.isFetchingNextPage ? <Skeleton rows={1} /> : undefined}
-            onEndReached={loadEarlier}
+            footer={alerts.loadingMore ? <Skeleton rows={1} /> : undefined}
+            onEndReached={alerts.loadMore}
           />
         )}
       </Loaded>

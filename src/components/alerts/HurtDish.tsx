@@ -63,5 +63,5 @@ export function HurtDish({ dish, open, onToggle, onExplain }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  fixes: { padding: space.sm + space.xs, borderRadius: radius.field, backgroundColor: colors.wash },
+  fixes: { padding: space.inset, borderRadius: radius.field, backgroundColor: colors.wash },
 });

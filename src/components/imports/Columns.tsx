@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { HeaderProps } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
-import { Failure } from '@/components/ui/Failure';
+import { Failure, NeedsConnection } from '@/components/ui/Failure';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -13,7 +13,6 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useChooseColumns } from '@/hooks/useImports';
 import { ByHand } from './ByHand';
-import { OfflineNotice } from './OfflineNotice';
 
 const SAMPLES_SHOWN = 3;
 
@@ -83,7 +82,7 @@ export function ColumnsScreen({
         </>
       }
     >
-      <OfflineNotice />
+      <NeedsConnection brief />
       <Section title={t('imports.columns.question')} hint={t('imports.columns.hint')}>
         <Column>{fields}</Column>
       </Section>

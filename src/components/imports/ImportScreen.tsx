@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import type { HeaderProps } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
-import { Failure } from '@/components/ui/Failure';
+import { Failure, NeedsConnection } from '@/components/ui/Failure';
 import { Loaded } from '@/components/ui/Loaded';
 import { useImport, useRetryImport } from '@/hooks/useImports';
 import { ByHand } from './ByHand';
 import { ColumnsScreen } from './Columns';
 import { ImportMenu } from './ImportMenu';
-import { OfflineNotice } from './OfflineNotice';
 import { ReviewScreen } from './ReviewScreen';
 import { StatusCard } from './StatusCard';
 import { documentName, sourceName } from './wording';
@@ -56,7 +55,7 @@ export function ImportScreen(): ReactNode {
       <Loaded query={query}>
         {(unread) => (
           <>
-            <OfflineNotice />
+            <NeedsConnection brief />
             <StatusCard
               name={sourceName(unread)}
               status={failed ? 'failed' : 'processing'}

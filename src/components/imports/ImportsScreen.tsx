@@ -8,6 +8,7 @@ import { Screen } from '@/components/shell/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NeedsConnection } from '@/components/ui/Failure';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Layout';
@@ -18,7 +19,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { useImports } from '@/hooks/useImports';
 import { space, type Tone } from '@/theme/tokens';
-import { OfflineNotice } from './OfflineNotice';
 import { StartSheet } from './StartSheet';
 import { UndoSheet } from './UndoSheet';
 import { counted, documentName, sourceName } from './wording';
@@ -91,7 +91,7 @@ export function ImportsScreen(): ReactNode {
       <Loaded query={useImports()}>
         {(documents) => (
           <>
-            <OfflineNotice />
+            <NeedsConnection brief />
             <List
               items={documents}
               renderRow={(item) => <ImportRow document={item} onUndo={() => setUndoing(item.id)} />}
@@ -107,6 +107,6 @@ export function ImportsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
+  row: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.inset },
   badges: { marginTop: space.xs },
 });

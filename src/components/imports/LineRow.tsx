@@ -141,10 +141,8 @@ export function LineRow({ line, onEdit, closed }: Props & { closed: boolean }): 
   );
 }
 
-const INSET = space.sm + space.xs;
-
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: space.md, paddingVertical: INSET },
+  line: { paddingHorizontal: space.md, paddingVertical: space.inset },
   aboveButtons: { paddingBottom: space.xs },
-  buttons: { paddingHorizontal: INSET, paddingBottom: INSET },
+  buttons: { paddingHorizontal: space.inset, paddingBottom: space.inset },
 });

@@ -166,7 +166,7 @@ export function LineSheet(props: Props): ReactNode {
   if (ingredients.data) return <LineForm {...props} ingredients={ingredients.data} />;
   return (
     <Sheet title={t('imports.line.title')} onClose={props.onClose}>
-      <Loaded query={ingredients}>{() => null}</Loaded>
+      <Loaded query={ingredients} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { HeaderProps } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { NoMatch } from '@/components/ui/EmptyState';
+import { NeedsConnection } from '@/components/ui/Failure';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Inline } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
@@ -19,7 +20,6 @@ import { Heading } from './Heading';
 import { LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
 import { Notices } from './Notices';
-import { OfflineNotice } from './OfflineNotice';
 import { ReviewActions } from './ReviewActions';
 import { counted } from './wording';
 
@@ -42,9 +42,6 @@ export function ReviewScreen({ document, header }: Props): ReactNode {
   const stage = stages.includes(chosen) ? chosen : (stages[0] ?? chosen);
   const search = query.trim();
   const lines = useImportLines(id, { stage, search });
-  const loadMore = (): void => {
-    if (lines.hasNextPage) void lines.fetchNextPage({ cancelRefetch: false });
-  };
   const showApplied = (): void => {
     setQuery('');
     setChosen('applied');
@@ -79,7 +76,7 @@ export function ReviewScreen({ document, header }: Props): ReactNode {
   const end = (
     <Loaded query={lines}>
       {({ length }) =>
-        length === 0 && search ? <NoMatch /> : lines.hasNextPage && <Skeleton rows={1} />
+        length === 0 && search ? <NoMatch /> : lines.hasMore && <Skeleton rows={1} />
       }
     </Loaded>
   );
@@ -90,7 +87,7 @@ export function ReviewScreen({ document, header }: Props): ReactNode {
       {...header}
       footer={!closed && <ReviewActions document={document} onApplied={showApplied} />}
     >
-      <OfflineNotice />
+      <NeedsConnection brief />
       <List
         // Applying starts the list from its top, where the outcome is told.
         topKey={String(tally.applied)}
@@ -100,7 +97,7 @@ export function ReviewScreen({ document, header }: Props): ReactNode {
         )}
         header={top}
         footer={end}
-        onEndReached={loadMore}
+        onEndReached={lines.loadMore}
       />
       {editing && <LineSheet line={editing} onClose={() => setEditing(null)} />}
       {inBulk && stage !== 'applied' && (

@@ -10,7 +10,7 @@ import { PhotoSheet } from '@/components/photos/PhotoSheet';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { DiscardSheet } from '@/components/ui/ConfirmSheet';
-import { Failure } from '@/components/ui/Failure';
+import { Failure, NeedsConnection } from '@/components/ui/Failure';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Layout';
 import { ChoiceField } from '@/components/ui/Pills';
@@ -23,7 +23,6 @@ import { useOnline } from '@/hooks/useOnline';
 import { useServices } from '@/hooks/useServices';
 import type { LocalFile } from '@/services/backend';
 import { radius } from '@/theme/tokens';
-import { OfflineNotice } from './OfflineNotice';
 import { StatusCard } from './StatusCard';
 import { SupplierField } from './SupplierField';
 
@@ -150,7 +149,7 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
       footer={footer}
       onClose={files.some(isPhoto) && !start.isPending ? () => setAbove('discard') : onClose}
     >
-      <OfflineNotice />
+      <NeedsConnection brief />
       <Failure error={pick.error} />
       {files.length === 0 && sources}
       {files.length > 0 && (start.isPending ? progress : details)}

@@ -1,5 +1,5 @@
 import type { Ingredient } from '@brunoise/core/contract/ingredients';
-import { Book } from '@brunoise/core/costing/book';
+import { hasTrim, usablePrice } from '@brunoise/core/costing/line';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,14 +25,10 @@ import { SupplierComparison } from './SupplierComparison';
 function PriceInUse({ ingredient }: { ingredient: Ingredient }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, base_unit, yield_pct, current_price, exact_price_per_base } = ingredient;
+  const { base_unit, yield_pct, current_price, exact_price_per_base } = ingredient;
   if (!current_price || !exact_price_per_base) return <AskPrice ingredient={ingredient} />;
 
-  const usable = new Book({ ingredients: [ingredient], recipes: [] }).costLine({
-    ingredient_id: id,
-    qty: '1',
-    unit: base_unit,
-  });
+  const usable = usablePrice(exact_price_per_base, ingredient);
   return (
     <Card>
       <Inline wrap justify="space-between" align="flex-end">
@@ -41,10 +37,10 @@ function PriceInUse({ ingredient }: { ingredient: Ingredient }): ReactNode {
           label={t('ingredients.price.inUse')}
           value={format.unitPrice(exact_price_per_base, base_unit)}
         />
-        {Number(yield_pct) < 100 && (
+        {hasTrim(ingredient) && (
           <Stat
             label={t('ingredients.price.afterTrim', { share: format.number(yield_pct) })}
-            value={format.unitPrice(usable.cost, base_unit)}
+            value={format.unitPrice(usable, base_unit)}
           />
         )}
       </Inline>

@@ -1,4 +1,5 @@
 import type { Ingredient } from '@brunoise/core/contract/ingredients';
+import { hasTrim } from '@brunoise/core/costing/line';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,8 +25,7 @@ function IngredientRow({ ingredient }: { ingredient: Ingredient }): ReactNode {
   const { id, name, base_unit, yield_pct, current_price, exact_price_per_base: price } = ingredient;
   const details = [
     current_price && format.pack(current_price),
-    Number(yield_pct) < 100 &&
-      t('ingredients.usableShare', { share: `${format.number(yield_pct)}%` }),
+    hasTrim(ingredient) && t('ingredients.usableShare', { share: `${format.number(yield_pct)}%` }),
   ];
   return (
     <Row

@@ -89,5 +89,5 @@ export function TrialResults({ trials }: { trials: Trial[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
+  row: { gap: 2, paddingHorizontal: space.md, paddingVertical: space.inset },
 });

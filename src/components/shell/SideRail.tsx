@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   place: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm + space.xs,
+    gap: space.inset,
     paddingHorizontal: space.md,
     borderRadius: radius.card,
   },

@@ -53,11 +53,9 @@ export function TodayCard({
   );
 }
 
-const GAP = space.sm + space.xs;
-
 const styles = StyleSheet.create({
-  head: { gap: GAP, paddingHorizontal: space.md, paddingVertical: GAP },
-  line: { gap: GAP },
+  head: { gap: space.inset, paddingHorizontal: space.md, paddingVertical: space.inset },
+  line: { gap: space.inset },
   die: {
     width: 44,
     height: 44,

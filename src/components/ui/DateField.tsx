@@ -73,7 +73,7 @@ const browserInput: CSSProperties = {
   flex: 1,
   alignSelf: 'stretch',
   minWidth: 0,
-  padding: `0 ${space.sm + space.xs}px`,
+  padding: `0 ${space.inset}px`,
   border: 0,
   borderRadius: radius.field,
   background: 'none',

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm + space.xs,
+    paddingVertical: space.inset,
   },
   details: { padding: space.md, paddingTop: 0 },
 });

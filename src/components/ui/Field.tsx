@@ -80,8 +80,6 @@ export function ButtonField({
   );
 }
 
-const INSET = space.sm + space.xs;
-
 export const fieldStyles = StyleSheet.create({
   box: {
     ...outline,
@@ -91,14 +89,14 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.card,
   },
-  button: { gap: space.xs, paddingHorizontal: INSET },
+  button: { gap: space.xs, paddingHorizontal: space.inset },
   focused: { outlineWidth: 1, outlineStyle: 'solid', outlineColor: colors.ink },
   invalid: { borderColor: tones.bad.text, outlineColor: tones.bad.text },
   input: {
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
-    padding: INSET,
+    padding: space.inset,
     fontFamily: fonts.body,
     fontSize: textStyles.body.fontSize,
     color: colors.ink,

@@ -47,5 +47,5 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: space.sm + space.xs, borderRadius: radius.field },
+  notice: { padding: space.inset, borderRadius: radius.field },
 });

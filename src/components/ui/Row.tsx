@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm + space.xs,
+    gap: space.inset,
     minHeight: sizes.target + space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -77,7 +77,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  before: { flexShrink: 0, marginLeft: space.sm + space.xs, marginRight: -space.sm },
-  after: { flexShrink: 0, marginRight: space.sm + space.xs, marginLeft: -space.xs },
+  before: { flexShrink: 0, marginLeft: space.inset, marginRight: -space.sm },
+  after: { flexShrink: 0, marginRight: space.inset, marginLeft: -space.xs },
   tall: { minHeight: 88, textAlignVertical: 'top' },
 });

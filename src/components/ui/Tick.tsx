@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm + space.xs,
+    gap: space.inset,
     borderRadius: radius.small,
   },
 });

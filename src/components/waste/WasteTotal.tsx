@@ -2,6 +2,7 @@ import type { WasteEntry } from '@brunoise/core/contract/waste';
 import { wasteTotal } from '@brunoise/core/floor/waste';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { costWords } from '@/components/recipes/wording';
 import { Card } from '@/components/ui/Card';
 import { Stat } from '@/components/ui/Stat';
 import { useFormat } from '@/hooks/useFormat';
@@ -14,7 +15,7 @@ export function WasteTotal({ entries }: { entries: WasteEntry[] }): ReactNode {
     unknown > 0 && t('floor.waste.unknown', { count: unknown }),
     waiting > 0 && t('floor.waste.waiting', { count: waiting }),
   ].filter(Boolean);
-  const known = gaps.length > 0 ? t('floor.waste.atLeast', { cost }) : cost;
+  const known = costWords(cost, gaps.length === 0);
   return (
     <Card>
       <Stat

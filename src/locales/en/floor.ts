@@ -67,7 +67,6 @@ export const floor = {
     when: 'When',
     cost: 'Cost',
     total: 'Cost of waste',
-    atLeast: 'at least {{cost}}',
     notKnown: 'Not known',
     costUnknown: 'cost unknown',
     unknown_one: '{{count}} entry has no cost, since a price or a conversion was missing.',

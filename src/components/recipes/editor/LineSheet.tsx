@@ -1,4 +1,4 @@
-import { HUNDRED } from '@brunoise/core/numbers/exact';
+import { hasTrim } from '@brunoise/core/costing/line';
 import type { LineState } from '@brunoise/core/recipes/draftLine';
 import { isIngredient } from '@brunoise/core/recipes/pantry';
 import { useState, type ReactNode } from 'react';
@@ -35,7 +35,7 @@ export function LineSheet({
   const { book } = usePantry();
   // As it was on opening: a name being typed may pass through that of an existing ingredient.
   const [isNew] = useState(!item && !line.ingredient_id && !line.sub_recipe_id);
-  const hasTrim = item && isIngredient(item) && HUNDRED.gt(item.yield_pct);
+  const trimmable = item && isIngredient(item) && hasTrim(item);
   return (
     <Sheet
       title={title}
@@ -57,7 +57,7 @@ export function LineSheet({
         value={line.note}
         onChange={(note) => onChange({ note })}
       />
-      {(hasTrim || line.as_bought) && (
+      {(trimmable || line.as_bought) && (
         <TickField
           label={t('recipes.ask.whole')}
           hint={t('recipes.ask.wholeHint')}

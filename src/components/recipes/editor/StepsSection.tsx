@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: space.sm,
-    padding: space.sm + space.xs,
+    padding: space.inset,
     paddingRight: 0,
   },
   wide: { alignSelf: 'stretch' },
