@@ -4,8 +4,8 @@ import { extname } from 'node:path';
 import { invalid, Refusal } from '@brunoise/core/contract/errors';
 import type { Reading } from '@brunoise/core/documents/reading';
 import type { ReadOptions } from '@brunoise/core/documents/readRows';
+import type { Table } from '@brunoise/core/table';
 import type { Download } from '../http/handlers';
-import type { Table } from '../tables/table';
 
 export type ReaderTask = ({ files: Download[] } & ReadOptions) | { recipeSheet: Buffer };
 

@@ -1,7 +1,8 @@
 import { invalid, tooLarge } from '@brunoise/core/contract/errors';
 import { hasRequiredColumns, headerScore } from '@brunoise/core/recipeSheets/columns';
+import type { Table } from '@brunoise/core/table';
 import { checkTables, readTables } from '../tables/readTable';
-import { compareTables, type Table } from '../tables/table';
+import { compareTables } from '../tables/table';
 
 /** A row per line: twenty thousand recipes of ten lines. */
 const MOST_ROWS = 200_000;
