@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 /** Past any of these, the product refuses quickly and says which one. */
 export const LIMITS = {

@@ -9,10 +9,3 @@ export function* mapInSteps<T, R>(items: Iterable<T>, map: (item: T) => R): Step
   }
   return results;
 }
-
-/** Runs a calculation without pausing. */
-export function atOnce<T>(steps: Steps<T>): T {
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}

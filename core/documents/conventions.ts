@@ -1,11 +1,11 @@
 import { isZero, sum, type Exact } from '../numbers/exact';
 import { detectDecimalMark, type DecimalMark } from '../numbers/typed';
-import { readAmount, splitFigure } from './amounts';
-import { findPricedMeasure } from './basis';
+import { readAmount, splitFigure } from './figures/amounts';
+import { findPricedMeasure } from './packs/basis';
 import type { DocumentText } from './documentText';
-import type { Item } from './items';
-import type { Size } from './pack';
-import { findVatRate, saysPricesIncludeVat, sumIncludesVat } from './vat';
+import type { Item } from './rows/items';
+import type { Size } from './packs/pack';
+import { findVatRate, saysPricesIncludeVat, sumIncludesVat } from './figures/vat';
 
 /** What a document as a whole shows about how to read each of its lines. */
 export interface Conventions {

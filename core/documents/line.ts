@@ -1,16 +1,22 @@
 import { HUNDRED, isZero, toDecimalOrNull, ZERO, type Exact } from '../numbers/exact';
-import { isMoney, readAmount } from './amounts';
-import { afterDiscount, readDiscount, rowDiscount, type Discount } from './arithmetic';
-import { readCharge, type Charge } from './charge';
+import { isMoney, readAmount } from './figures/amounts';
+import { afterDiscount, readDiscount, rowDiscount, type Discount } from './figures/arithmetic';
+import { readCharge, type Charge } from './figures/charge';
 import type { Conventions } from './conventions';
 import { clip, rowText } from './documentText';
-import type { Cells, Item } from './items';
-import type { Size } from './pack';
-import { fitsItemPrice, pricedSize } from './pricedSize';
+import type { Cells, Item } from './rows/items';
+import type { Size } from './packs/pack';
+import { fitsItemPrice, pricedSize } from './packs/pricedSize';
 import { DOUBTS, type Doubt, type Exclusion, type ReadLine } from './reading';
-import { namedExclusion } from './rowKinds';
-import { statedPack, type StatedPack } from './statedPack';
-import { findVatRate, headingExcludesVat, headingIncludesVat, isGross, vatRateOf } from './vat';
+import { namedExclusion } from './rows/labels';
+import { statedPack, type StatedPack } from './packs/statedPack';
+import {
+  findVatRate,
+  headingExcludesVat,
+  headingIncludesVat,
+  isGross,
+  vatRateOf,
+} from './figures/vat';
 
 interface Setting {
   item: Item;

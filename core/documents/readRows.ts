@@ -1,15 +1,15 @@
 import { groupBy } from '../collections';
 import { invalid } from '../contract/errors';
-import { takeColumns } from './columns';
+import { takeColumns } from './columns/roles';
 import { findConventions, type Conventions } from './conventions';
-import { findCurrencies } from './currency';
+import { findCurrencies } from './figures/currency';
 import { findDates } from './dates';
 import { rowText, tidy, type DocumentKind, type DocumentText, type Section } from './documentText';
-import { gatherItems } from './gatherItems';
-import { byRole } from './items';
+import { gatherItems } from './rows/gatherItems';
+import { byRole } from './rows/items';
 import { readLine } from './line';
 import type { ColumnChoice, Reading, ReadLine } from './reading';
-import { splitHalves } from './sections';
+import { splitHalves } from './columns/sections';
 import { findNumber, isCreditTitle } from './title';
 import { squash } from './words';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { atOnce } from '../../test/support/steps';
 import { Book } from '../costing/book';
 import { earningsOf } from '../costing/earnings';
 import { exact, sum, toDecimal, toRatio } from '../numbers/exact';
-import { atOnce } from '../steps';
 import { findRise } from './alerts';
 import { explainChange } from './causes';
 import { suggestPrice } from './fixes';

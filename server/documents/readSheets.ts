@@ -1,6 +1,6 @@
 import type { DocumentText } from '@brunoise/core/documents/documentText';
-import { scoreHeader } from '@brunoise/core/documents/headings';
-import { splitSheet } from '@brunoise/core/documents/sections';
+import { scoreHeader } from '@brunoise/core/documents/columns/headings';
+import { splitSheet } from '@brunoise/core/documents/columns/sections';
 import { LIMITS } from '@brunoise/core/limits';
 import type { Table } from '@brunoise/core/table';
 import { checkTables, readTables } from '../tables/readTable';

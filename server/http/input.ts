@@ -2,12 +2,10 @@ import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 import type { Call } from '@brunoise/core/contract/call';
 import { invalid, notFound, tooLarge, validate } from '@brunoise/core/contract/errors';
-import { LIMITS } from '@brunoise/core/limits';
+import { LIMITS, MEGABYTE } from '@brunoise/core/limits';
 import express, { type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
 import type { Upload } from './handlers';
-
-const MEGABYTE = 1024 * 1024;
 
 const parseJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
 const parseUpload = promisify(

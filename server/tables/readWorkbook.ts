@@ -1,4 +1,5 @@
 import { invalid, Refusal, tooLarge } from '@brunoise/core/contract/errors';
+import { MEGABYTE } from '@brunoise/core/limits';
 import { isAmbiguous } from '@brunoise/core/numbers/typed';
 import type { Table } from '@brunoise/core/table';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
@@ -12,7 +13,7 @@ import {
   type HeaderScore,
 } from './table';
 
-const MOST_UNPACKED_BYTES = 120 * 1024 * 1024;
+const MOST_UNPACKED_BYTES = 120 * MEGABYTE;
 const MOST_CELLS = 10_000_000;
 const PLACED = /<(?:\w+:)?(?:c|row)\s[^<>]*?\br\s*=\s*["']([A-Z]*)([^"'<>]*)[^<>]*>/g;
 

@@ -4,21 +4,17 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useShallow } from 'zustand/react/shallow';
 import { dropDraft, keepDraft, useDraftStore } from '@/stores/drafts';
 
-// A recipe's draft is kept under the path of its editor, which is how the list leads back to it.
-
 export function keptDraft(path: string): RecipeDraft | undefined {
-  return useDraftStore.getState()[path] as RecipeDraft | undefined;
+  return useDraftStore.getState()[path];
 }
 
 /** The editors that hold an unsaved recipe. */
 export function useDraftPaths(): string[] {
-  return useDraftStore(
-    useShallow((drafts) => Object.keys(drafts).filter((path) => path.startsWith('/recipes/'))),
-  );
+  return useDraftStore(useShallow((drafts) => Object.keys(drafts)));
 }
 
 export function useDraftName(path: string): string | undefined {
-  return useDraftStore((drafts) => (drafts[path] as RecipeDraft | undefined)?.name);
+  return useDraftStore((drafts) => drafts[path]?.name);
 }
 
 interface DraftKeeper {

@@ -1,18 +1,19 @@
+import type { RecipeDraft } from '@brunoise/core/recipes/draft';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { keptAs } from './storage';
 
-/** What was typed and not yet saved, by form. It survives a restart, but not a sign-out. */
-export const useDraftStore = create<Record<string, unknown>>()(
+/** Unsaved recipes, by the path of their editor. They survive a restart, but not a sign-out. */
+export const useDraftStore = create<Record<string, RecipeDraft>>()(
   persist(() => ({}), keptAs('drafts')),
 );
 
-export function keepDraft(key: string, values: unknown): void {
-  useDraftStore.setState({ [key]: values });
+export function keepDraft(path: string, draft: RecipeDraft): void {
+  useDraftStore.setState({ [path]: draft });
 }
 
-export function dropDraft(key: string): void {
-  useDraftStore.setState(({ [key]: _, ...others }) => others, true);
+export function dropDraft(path: string): void {
+  useDraftStore.setState(({ [path]: _, ...others }) => others, true);
 }
 
 export function dropAllDrafts(): void {

@@ -8,8 +8,8 @@ import { gapsIn, sortGaps } from '@brunoise/core/margins/menu';
 import { isOnMenu, Reach } from '@brunoise/core/margins/reach';
 import { standingOf, STANDINGS } from '@brunoise/core/margins/standing';
 import { compareDish, sortTried, withTrial } from '@brunoise/core/margins/whatIf';
-import { atOnce } from '@brunoise/core/steps';
 import { latestQuotes } from '@brunoise/core/prices/ledger';
+import { atOnce } from '../support/steps';
 import { costedBook, ledgerOf } from './costing';
 import { now, onePage, Table, today } from './tables';
 

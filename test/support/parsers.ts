@@ -4,7 +4,7 @@ import { day, decimal, instant } from '@brunoise/core/contract/fields';
 import { FIRST_SETTINGS } from '@brunoise/core/contract/settings';
 import { codeRequest } from '@brunoise/core/contract/signIn';
 import { findDates } from '@brunoise/core/documents/dates';
-import { readPack } from '@brunoise/core/documents/pack';
+import { readPack } from '@brunoise/core/documents/packs/pack';
 import { readRows } from '@brunoise/core/documents/readRows';
 import { senderIn } from '@brunoise/core/imports/heading';
 import { ingredientName, productWords } from '@brunoise/core/imports/wording';

@@ -1,6 +1,6 @@
-import { scoreHeader } from '@brunoise/core/documents/headings';
+import { scoreHeader } from '@brunoise/core/documents/columns/headings';
 import { readRows } from '@brunoise/core/documents/readRows';
-import { splitSheet } from '@brunoise/core/documents/sections';
+import { splitSheet } from '@brunoise/core/documents/columns/sections';
 
 /** Reads rows whose cells are parted by `|`. */
 export function read(lines, kind = 'pricelist', columns = []) {

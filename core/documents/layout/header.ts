@@ -1,6 +1,6 @@
-import { isMoney } from '../amounts';
-import { withoutCurrency } from '../currency';
-import { headingOf, isFullHeader, mendHeading, scoreHeader } from '../headings';
+import { isMoney } from '../figures/amounts';
+import { withoutCurrency } from '../figures/currency';
+import { headingOf, isFullHeader, mendHeading, scoreHeader } from '../columns/headings';
 import {
   overlap,
   splitWhere,

@@ -1,5 +1,5 @@
 import type { Section } from '../documentText';
-import { headingOf, partHeadings, type Heading } from '../headings';
+import { headingOf, partHeadings, type Heading } from '../columns/headings';
 import type { TextBox } from './page';
 
 const LOOKALIKES: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5', B: '8' };

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormChoice, FormNumber, FormSelect, FormText, FormUnit } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/FormSheet';
-import { AskConversion } from '@/components/ingredients/AskInPlace';
+import { AskConversion } from '@/components/ingredients/AskConversion';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Failure, NeedsConnection } from '@/components/ui/Failure';

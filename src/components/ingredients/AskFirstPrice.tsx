@@ -6,7 +6,7 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useCreateIngredient } from '@/hooks/useIngredients';
 import { useZodForm } from '@/hooks/useZodForm';
-import { PriceQuestion, type PriceFlow } from './AskInPlace';
+import { PriceQuestion, type PriceFlow } from './AskPrice';
 import { PackPriceFields } from './PackPriceFields';
 import { SizeFields } from './SizeFields';
 import { sizedPrice, type PriceValues, type SizedPrice } from './usePriceForm';

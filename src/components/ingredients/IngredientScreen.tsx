@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useDeleteIngredient, useIngredient, useRestoreIngredient } from '@/hooks/useIngredients';
 import { usePrices } from '@/hooks/usePrices';
-import { AskPrice } from './AskInPlace';
+import { AskPrice } from './AskPrice';
 import { PriceHistory } from './PriceHistory';
 import { PriceSheet } from './PriceSheet';
 import { SupplierComparison } from './SupplierComparison';

@@ -2,7 +2,6 @@ import { Redirect, Stack, useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { FloorSync } from '@/components/queue/FloorSync';
 import { useDesk } from '@/hooks/useDesk';
 import {
   SignedInContext,
@@ -12,6 +11,7 @@ import {
   useSignedIn,
 } from '@/hooks/useIdentity';
 import { colors } from '@/theme/tokens';
+import { BackgroundWork } from './BackgroundWork';
 import { mayOpen } from './places';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
@@ -68,7 +68,7 @@ export function AppNavigator(): ReactNode {
           <Stack screenOptions={screenOptions} screenLayout={guarded} />
         </View>
       </View>
-      <FloorSync />
+      <BackgroundWork />
     </SignedInContext>
   );
 }

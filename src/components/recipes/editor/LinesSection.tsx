@@ -19,8 +19,8 @@ import { useFirstRows } from '../useFirstRows';
 import { AddLine } from './AddLine';
 import { useDraftForm, usePantry } from './context';
 import { LineRow } from './LineRow';
-import { ScaleButton } from './OutputSection';
 import { Remarks } from './PasteSheet';
+import { ScaleButton } from './ScaleButton';
 
 /** The first line from this one on that has a question. It changes rarely, unlike the lines. */
 function useNextQuestion(from: number): number {

@@ -19,12 +19,13 @@ import { useSaveDraft } from '@/hooks/useRecipes';
 import { useZodForm } from '@/hooks/useZodForm';
 import { BasicsSection } from './BasicsSection';
 import { PantryContext } from './context';
+import { ConversionsSection } from './ConversionsSection';
 import { CostBar } from './CostBar';
 import { EditorScroll } from './EditorScroll';
-import { ConversionsSection, PhotoSection } from './ExtrasSection';
 import { LinesSection, type LinesHandle } from './LinesSection';
 import { OutputSection } from './OutputSection';
 import { PasteSheet } from './PasteSheet';
+import { PhotoSection } from './PhotoSection';
 import { PriceSection } from './PriceSection';
 import { StepsSection } from './StepsSection';
 

@@ -1,12 +1,12 @@
-import { exact, ONE, type Exact } from '../numbers/exact';
-import { isAmbiguous, parseNumber, type DecimalMark } from '../numbers/typed';
-import { fold } from '../text';
-import { readQuantity, unitFromWord } from '../units/quantity';
-import { STANDARD_UNITS } from '../units/standard';
-import { normalizePack, UNCLEAR, type PackPlace } from './packNotation';
-import { CONTAINER, containerOf } from './packWords';
-import { remembered } from './remembered';
-import { anyOf } from './words';
+import { exact, ONE, type Exact } from '../../numbers/exact';
+import { isAmbiguous, parseNumber, type DecimalMark } from '../../numbers/typed';
+import { fold } from '../../text';
+import { readQuantity, unitFromWord } from '../../units/quantity';
+import { STANDARD_UNITS } from '../../units/standard';
+import { normalizePack, UNCLEAR, type PackPlace } from './notation';
+import { CONTAINER, containerOf } from './containers';
+import { remembered } from '../remembered';
+import { anyOf } from '../words';
 
 export interface Size {
   qty: Exact;

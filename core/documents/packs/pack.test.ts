@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { first } from '../../test/support/rows';
+import { first } from '../../../test/support/rows';
 
 describe('a pack', () => {
   const anywhere = {

@@ -1,11 +1,11 @@
-import { toDecimal } from '../numbers/exact';
-import { isBareNumber, readAmount } from './amounts';
+import { toDecimal } from '../../numbers/exact';
+import { isBareNumber, readAmount } from '../figures/amounts';
 import { readBasis } from './basis';
-import type { Conventions } from './conventions';
-import { rowText } from './documentText';
-import type { Cells, Item } from './items';
+import type { Conventions } from '../conventions';
+import { rowText } from '../documentText';
+import type { Cells, Item } from '../rows/items';
 import { readPack, sameSize, wholeOf, type Pack } from './pack';
-import type { PackPlace } from './packNotation';
+import type { PackPlace } from './notation';
 
 /** A line's pack as its cells state it, before asking how much of it the price buys. */
 export type StatedPack = (Pack & { place: PackPlace }) | 'unclear' | null;

@@ -1,11 +1,11 @@
-import { HUNDRED, isZero, ONE, type Exact } from '../numbers/exact';
+import { HUNDRED, isZero, ONE, type Exact } from '../../numbers/exact';
 import { isBareNumber, readAmount, type Amount } from './amounts';
 import { explainTotal, type Charged, type Discount, type Proof, type Sum } from './arithmetic';
-import type { Conventions } from './conventions';
-import type { Item } from './items';
-import { product, wholeOf } from './pack';
-import { tradeSize } from './pricedSize';
-import type { StatedPack } from './statedPack';
+import type { Conventions } from '../conventions';
+import type { Item } from '../rows/items';
+import { product, wholeOf } from '../packs/pack';
+import { tradeSize } from '../packs/pricedSize';
+import type { StatedPack } from '../packs/statedPack';
 
 /** A line's figures, and how they add up. */
 export interface Charge {

@@ -1,4 +1,4 @@
-import { distinct } from '../collections';
+import { distinct } from '../../collections';
 
 const CODES =
   'EUR GBP USD CHF CAD AUD NZD SGD HKD MXN SEK NOK DKK ISK PLN CZK HUF JPY CNY INR ZAR AED BRL';

@@ -1,8 +1,8 @@
-import { distinct } from '../collections';
-import { exact, type Exact } from '../numbers/exact';
-import { fold } from '../text';
+import { distinct } from '../../collections';
+import { exact, type Exact } from '../../numbers/exact';
+import { fold } from '../../text';
 import type { Amount } from './amounts';
-import { anyOf, squash } from './words';
+import { anyOf, squash } from '../words';
 
 export const TAX = anyOf(
   'vat btw mwst ust steuer mehrwertsteuer umsatzsteuer tva iva tax taxes gst',

@@ -1,15 +1,15 @@
-import { exact, ONE, type Exact } from '../numbers/exact';
-import { fold } from '../text';
-import { STANDARD_UNITS } from '../units/standard';
-import { isBareNumber, splitFigure } from './amounts';
-import { agree, type Charged } from './arithmetic';
+import { exact, ONE, type Exact } from '../../numbers/exact';
+import { fold } from '../../text';
+import { STANDARD_UNITS } from '../../units/standard';
+import { isBareNumber, splitFigure } from '../figures/amounts';
+import { agree, type Charged } from '../figures/arithmetic';
 import { findPricedMeasure, readBasis, type Basis } from './basis';
-import type { Conventions } from './conventions';
-import { headingOf } from './headings';
-import type { Cells, Item } from './items';
+import type { Conventions } from '../conventions';
+import { headingOf } from '../columns/headings';
+import type { Cells, Item } from '../rows/items';
 import { inBaseUnit, product, readPack, sameSize, wholeOf, type Pack, type Size } from './pack';
-import { containerOf } from './packWords';
-import { isCasePrice, isUnitPrice } from './priceColumns';
+import { containerOf } from './containers';
+import { isCasePrice, isUnitPrice } from '../columns/prices';
 import type { StatedPack } from './statedPack';
 
 /** All that bears on what one line's price buys. */

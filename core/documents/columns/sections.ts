@@ -1,9 +1,9 @@
-import { splitFigure } from './amounts';
-import { rowText, type Row, type Section } from './documentText';
-import { findPricedMeasure } from './basis';
+import { splitFigure } from '../figures/amounts';
+import { rowText, type Row, type Section } from '../documentText';
+import { findPricedMeasure } from '../packs/basis';
 import { headingOf, isFullHeader } from './headings';
-import { isCasePrice, isItemPrice, isUnitPrice } from './priceColumns';
-import { headingExcludesVat, headingIncludesVat } from './vat';
+import { isCasePrice, isItemPrice, isUnitPrice } from './prices';
+import { headingExcludesVat, headingIncludesVat } from '../figures/vat';
 
 /** A sheet's rows, split at its header where one is known. */
 export interface Sheet {

@@ -1,7 +1,7 @@
-import { exact, HUNDRED, isZero, ONE, ZERO, type Exact } from '../numbers/exact';
-import type { DecimalMark } from '../numbers/typed';
+import { exact, HUNDRED, isZero, ONE, ZERO, type Exact } from '../../numbers/exact';
+import type { DecimalMark } from '../../numbers/typed';
 import { readAmount, type Amount } from './amounts';
-import type { Item } from './items';
+import type { Item } from '../rows/items';
 
 /** What a line's total shows its price to be for. */
 export type Charged = 'quantity' | 'weight' | 'items' | 'contents';

@@ -1,4 +1,4 @@
-import { anyOf } from './words';
+import { anyOf } from '../words';
 
 /** A `case` holds other packs, a `vessel` never does, and a `wrapper` may. */
 export type ContainerKind = 'case' | 'vessel' | 'wrapper';

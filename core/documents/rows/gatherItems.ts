@@ -1,10 +1,10 @@
-import { findPricedMeasure, readBasis } from './basis';
-import { rowText, type Row } from './documentText';
+import { findPricedMeasure, readBasis } from '../packs/basis';
+import { rowText, type Row } from '../documentText';
 import { FIGURES, has, isCoded, isPriced, toItem, type Item } from './items';
-import type { Size } from './pack';
-import { COLUMN_ROLES, type ColumnRole } from './reading';
-import { namedExclusion } from './rowKinds';
-import { kindInSheet, kindOnPage, type RowKind } from './sortRow';
+import type { Size } from '../packs/pack';
+import { COLUMN_ROLES, type ColumnRole } from '../reading';
+import { namedExclusion } from './labels';
+import { kindInSheet, kindOnPage, type RowKind } from './kinds';
 
 const MOST_WRAPPED_ROWS = 4;
 

@@ -1,7 +1,7 @@
-import type { Exact } from '../numbers/exact';
-import { isAmbiguous, parseNumber, type DecimalMark } from '../numbers/typed';
+import type { Exact } from '../../numbers/exact';
+import { isAmbiguous, parseNumber, type DecimalMark } from '../../numbers/typed';
 import { withoutCurrency } from './currency';
-import { remembered } from './remembered';
+import { remembered } from '../remembered';
 
 /** A cell that holds a figure, taken apart: `€ 1.250,50 /kg`. */
 export interface Figure {

@@ -1,10 +1,10 @@
-import { exact, ONE } from '../numbers/exact';
-import { fold } from '../text';
-import { unitFromWord } from '../units/quantity';
+import { exact, ONE } from '../../numbers/exact';
+import { fold } from '../../text';
+import { unitFromWord } from '../../units/quantity';
 import type { Size } from './pack';
-import { containerOf, type Container } from './packWords';
-import { remembered } from './remembered';
-import { anyOf } from './words';
+import { containerOf, type Container } from './containers';
+import { remembered } from '../remembered';
+import { anyOf } from '../words';
 
 /** What a price is said to be for: a measure, a container, or "each", which may be either. */
 export type Basis = { kind: 'measure'; size: Size } | Container | { kind: 'each' | 'unknown' };

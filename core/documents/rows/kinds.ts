@@ -1,5 +1,5 @@
 import { FIGURES, has, isCoded, isPriced, type Item } from './items';
-import { isDiscountLabel, isSumLabel, isTaxLabel, mentionsSum, namedExclusion } from './rowKinds';
+import { isDiscountLabel, isSumLabel, isTaxLabel, mentionsSum, namedExclusion } from './labels';
 
 export type RowKind = 'product' | 'discount' | 'sum' | 'text';
 

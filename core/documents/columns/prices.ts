@@ -1,6 +1,6 @@
-import { findPricedMeasure } from './basis';
-import { headingIncludesVat } from './vat';
-import { anyOf, squash } from './words';
+import { findPricedMeasure } from '../packs/basis';
+import { headingIncludesVat } from '../figures/vat';
+import { anyOf, squash } from '../words';
 
 const CASE = new RegExp(
   anyOf(

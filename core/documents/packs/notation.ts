@@ -1,7 +1,7 @@
-import { fold } from '../text';
-import { unitFromWord } from '../units/quantity';
-import { containerOf } from './packWords';
-import { anyOf } from './words';
+import { fold } from '../../text';
+import { unitFromWord } from '../../units/quantity';
+import { containerOf } from './containers';
+import { anyOf } from '../words';
 
 /** Stands in for a notation that has no one meaning. */
 export const UNCLEAR = '\uFFFD';

@@ -1,8 +1,8 @@
-import { distinct } from '../collections';
-import type { ColumnRole } from './reading';
-import { TAX } from './vat';
-import { remembered } from './remembered';
-import { anyOf, editDistance, squash } from './words';
+import { distinct } from '../../collections';
+import type { ColumnRole } from '../reading';
+import { TAX } from '../figures/vat';
+import { remembered } from '../remembered';
+import { anyOf, editDistance, squash } from '../words';
 
 /** `article` and `unit` depend on what stands under them. `other` is known, and of no use. */
 export type Heading = Exclude<ColumnRole, 'item_price'> | 'article' | 'barcode' | 'unit' | 'other';

@@ -1,7 +1,7 @@
-import { fold } from '../text';
-import type { Exclusion } from './reading';
-import { TAX } from './vat';
-import { anyOf } from './words';
+import { fold } from '../../text';
+import type { Exclusion } from '../reading';
+import { TAX } from '../figures/vat';
+import { anyOf } from '../words';
 
 const SUM = anyOf(`subtota+l soustotal tussentotaal zwischensumme totale?s? totaal summe gesamt
   (?:carried|brought)(?:forward|fwd|over) ubertrag overtebrengen transporteren areporter report sumaysigue suma

@@ -1,7 +1,7 @@
-import { splitFigure } from './amounts';
-import { rowText, type Row } from './documentText';
-import type { Size } from './pack';
-import { COLUMN_ROLES, type ColumnRole } from './reading';
+import { splitFigure } from '../figures/amounts';
+import { rowText, type Row } from '../documentText';
+import type { Size } from '../packs/pack';
+import { COLUMN_ROLES, type ColumnRole } from '../reading';
 
 /** A text for each role, blank where there is none. */
 export type Cells = Record<ColumnRole, string>;

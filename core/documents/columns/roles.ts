@@ -1,11 +1,11 @@
-import { fold } from '../text';
-import { unitFromWord } from '../units/quantity';
-import { isBareNumber, isMoney, splitFigure } from './amounts';
-import { findPricedMeasure, readBasis } from './basis';
-import type { DocumentKind, Section } from './documentText';
+import { fold } from '../../text';
+import { unitFromWord } from '../../units/quantity';
+import { isBareNumber, isMoney, splitFigure } from '../figures/amounts';
+import { findPricedMeasure, readBasis } from '../packs/basis';
+import type { DocumentKind, Section } from '../documentText';
 import { headingOf, type Heading } from './headings';
-import { choosePrices, isCasePrice, isItemPrice, isUnitPrice } from './priceColumns';
-import type { ColumnChoice, ColumnRole, Reading } from './reading';
+import { choosePrices, isCasePrice, isItemPrice, isUnitPrice } from './prices';
+import type { ColumnChoice, ColumnRole, Reading } from '../reading';
 
 export interface Column {
   header: string;
