@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { settleDate, supplierInLetterhead } from './heading';
+import { settleDate, supplierByCodes, supplierInLetterhead } from './heading';
 
 test.each([
   [[], 'pricelist', '2027-03-10'],
@@ -27,4 +27,13 @@ test.each([
   [['Metro', 'Delivered for Crèmerie du Nord'], null],
 ])('the letterhead %j is from %s', (letterhead, id) => {
   expect(supplierInLetterhead(letterhead, suppliers)).toBe(id);
+});
+
+test.each([
+  ['Unsalted butter', 'creamery'],
+  ['1001', 'creamery'],
+  ['Bin liners', null],
+])('a known code that is described as %s is from %s', (description, id) => {
+  const products = [{ supplier_id: 'creamery', supplier_code: '1001', wording: 'Butter' }];
+  expect(supplierByCodes([{ supplier_code: '1001', description }], products)).toBe(id);
 });

@@ -83,8 +83,8 @@ export interface CodedProduct {
 }
 
 /**
- * The one supplier whose known codes a document uses for the same goods. Codes alone would not do,
- * since many suppliers have an article 1001.
+ * The one supplier whose known codes a document uses for the same goods. Many suppliers have an
+ * article 1001, so codes alone do only where the document names no goods.
  */
 export function supplierByCodes(
   lines: readonly ReadLine[],
@@ -92,8 +92,12 @@ export function supplierByCodes(
 ): string | null {
   const described = new Map(lines.map((line) => [line.supplier_code, line.description]));
   const fits = ({ supplier_code, wording }: CodedProduct): boolean => {
+    const description = described.get(supplier_code) ?? '';
     const words = productWords(wording);
-    return productWords(described.get(supplier_code) ?? '').some((word) => words.includes(word));
+    return (
+      description === supplier_code ||
+      productWords(description).some((word) => words.includes(word))
+    );
   };
   const likely = [...groupBy(products, (product) => product.supplier_id)].filter(
     ([, own]) => own.filter(fits).length * 2 > own.length,

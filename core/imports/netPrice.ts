@@ -1,6 +1,6 @@
 import type { PackPrice } from '../costing/line';
 import type { ReadLine } from '../documents/reading';
-import { DECIMAL_PLACES, exact, HUNDRED, ONE, toDecimal, type Exact } from '../numbers/exact';
+import { exact, HUNDRED, ONE, toDecimal, uncut, type Exact } from '../numbers/exact';
 
 export type PrintedPrice = Pick<
   ReadLine,
@@ -9,13 +9,6 @@ export type PrintedPrice = Pick<
 
 function isDecimal(value: Exact): boolean {
   return value.equals(toDecimal(value));
-}
-
-/** Money off is read as a percentage, which may be cut: 1.00 off 3.00 is a third, not 33.33…%. */
-function uncut(decimal: string): Exact {
-  if (!/\.\d{8}/.test(decimal)) return exact(decimal);
-  const ratio = exact(decimal).simplify(10 ** -DECIMAL_PLACES);
-  return toDecimal(ratio) === decimal ? ratio : exact(decimal);
 }
 
 /**
@@ -29,7 +22,8 @@ export function netPrice(line: PrintedPrice): PackPrice | null {
   if (!discount_pct && !included_vat_pct) return { price: unit_price, qty: pack_qty, unit };
 
   const vatFactor = HUNDRED.add(included_vat_pct ?? 0).div(HUNDRED);
-  const paidShare = HUNDRED.sub(uncut(discount_pct ?? '0')).div(HUNDRED);
+  // Money off is read as a percentage, which may be cut: 1.00 off 3.00 is a third, not 33.33…%.
+  const paidShare = HUNDRED.sub(uncut(discount_pct ?? '0', Infinity)).div(HUNDRED);
   const price = exact(unit_price).mul(paidShare).div(vatFactor);
   const scale =
     [ONE, vatFactor].find((by) => isDecimal(by.mul(price)) && isDecimal(by.mul(pack_qty))) ??

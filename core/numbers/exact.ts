@@ -3,7 +3,7 @@ import Fraction from 'fraction.js';
 /** An exact fraction. Every quantity and amount of money is calculated as one. */
 export type Exact = Fraction;
 
-export const DECIMAL_PLACES = 12;
+const DECIMAL_PLACES = 12;
 
 /** From a decimal (`19.75`), a ratio (`83/200`) or a whole number. */
 export function exact(value: string | number): Exact {
