@@ -23,6 +23,11 @@ export const ingredientInput = z
     name,
     base_unit: z.enum(BASE_UNITS, 'Choose g, ml or piece'),
     yield_pct: decimalBetween(1, 100).default('100'),
+    /**
+     * As the yield first falls below 100: whether the lines that count it mean whole ones. With
+     * null, the save is refused if there are such lines. Left out, they stay as they are.
+     */
+    counted_whole: z.boolean().nullish(),
     ...measuresInput,
     /** A new price, entered in the same transaction. */
     new_price: priceInput.nullish(),

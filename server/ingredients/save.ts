@@ -10,6 +10,7 @@ import { recordPrices } from '../prices/ledger';
 import type { Work } from '../work';
 import { Ingredients } from './entities';
 import { getIngredient } from './read';
+import { settleCountedLines } from './trim';
 
 export type NewIngredient = IngredientInput & { id: string };
 
@@ -66,7 +67,7 @@ async function checkPricesConvert(
 export async function updateIngredient(
   work: Work,
   id: string,
-  { revision, ...input }: IngredientInput & { revision: number },
+  { revision, counted_whole, ...input }: IngredientInput & { revision: number },
 ): Promise<Ingredient> {
   const before = await getIngredient(work, id);
   if (before.revision !== revision) throw staleRevision(before.name);
@@ -80,6 +81,7 @@ export async function updateIngredient(
   );
   const saved = await getIngredient(work, id);
   await keepIngredientVersions(work, [saved]);
+  if (counted_whole !== undefined) await settleCountedLines(work, before, saved, counted_whole);
   await recost(work, { ingredientIds: [id] });
   await reviewAlertsOfIngredient(work, saved);
   await recordNewPrices(work, [{ ...input, id }]);

@@ -36,6 +36,23 @@ test('a price per bunch asks what a bunch weighs', async ({ page, kitchen }) => 
   await expect(text(page, '€15.00 / kg')).toBeVisible();
 });
 
+test('a whole fish is not charged as two once it gets a yield', async ({
+  page,
+  kitchen: { chef },
+}) => {
+  const { Bream, Grill } = await enterBook(chef, {
+    ingredients: [ingredient('Bream', '10', { grams_per_piece: '400' })],
+    recipes: [dish('Grill', [{ ingredient: 'Bream', qty: '1', unit: 'piece' }])],
+  });
+  await openAs(page, chef, `/ingredients/${Bream.id}/edit`);
+  await field(page, 'Yield').fill('50');
+  await button(page, 'Save').click();
+  await page.getByRole('radio', { name: 'Whole, as bought' }).click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Bream saved')).toBeVisible();
+  expect((await chef.getRecipe({ params: Grill })).total_cost).toBe('4');
+});
+
 test('a new ingredient takes its measure from the unit of its price', async ({ page, kitchen }) => {
   await openAs(page, kitchen.chef, '/ingredients/new');
   await field(page, 'Name').fill('Olive oil');

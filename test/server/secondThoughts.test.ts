@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { changeRecipe, dish, enterBook, ingredient, setPrice } from '../support/book';
+import { changeIngredient, dish, enterBook, ingredient, setPrice } from '../support/book';
 import { importFile, priceList, stock } from '../support/imports';
 import { createKitchen } from '../support/kitchen';
 import { useTestServer } from '../support/server';
@@ -99,3 +98,30 @@ test('the alerts of an archived ingredient leave the list until it is restored',
   await chef.restoreIngredient({ params: Butter });
   expect(await alerts()).toHaveLength(1);
 });
+
+test.each([
+  [true, '6'],
+  [false, '10'],
+  [undefined, '10'],
+])(
+  'a yield that comes after the recipes asks if their pieces are whole: %s',
+  async (answer, cost) => {
+    const { chef } = await createKitchen(server);
+    const lines = [
+      { ingredient: 'Bream', qty: '1', unit: 'piece' },
+      { ingredient: 'Bream', qty: '100', unit: 'g' },
+    ];
+    const { Bream, Stew } = await enterBook(chef, {
+      ingredients: [ingredient('Bream', '10', { grams_per_piece: '400' })],
+      recipes: [dish('Stew', lines)],
+    });
+    const setYield = (yield_pct, counted_whole) =>
+      changeIngredient(chef, Bream, { yield_pct, counted_whole });
+
+    await expect(setYield('40', null)).rejects.toThrow('Stew counts Bream');
+    await setYield('40', answer);
+    await setYield('50', null);
+    expect((await chef.getRecipe({ params: Stew })).total_cost).toBe(cost);
+    expect((await chef.getCostHistory({ params: Stew })).points.at(-1).cost).toBe(cost);
+  },
+);

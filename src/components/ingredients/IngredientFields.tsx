@@ -21,13 +21,18 @@ export function IngredientFields({
 }): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
-  const [name, named = []] = useWatch({ control, name: ['name', 'custom_units'] });
+  const [name, whole, named = []] = useWatch({
+    control,
+    name: ['name', 'counted_whole', 'custom_units'],
+  });
   const { data: all } = useIngredients();
   const otherNames = useMemo(
     () => new Set(all?.flatMap((other) => (other.id === id ? [] : fold(other.name)))),
     [all, id],
   );
   const taken = otherNames.has(fold(name)) && form.formState.submitCount === 0;
+  // Only the server knows the recipes' lines, so it is the one to ask.
+  const asksWhole = Boolean(form.formState.errors.counted_whole) || typeof whole === 'boolean';
 
   return (
     <FormProvider {...form}>
@@ -63,6 +68,17 @@ export function IngredientFields({
         hint={t('ingredients.form.yieldHint')}
         after="%"
       />
+      {asksWhole && (
+        <FormChoice
+          control={control}
+          name="counted_whole"
+          label={t('recipes.ask.trim')}
+          choices={[
+            { value: true, label: t('recipes.ask.whole') },
+            { value: false, label: t('recipes.ask.trimmed') },
+          ]}
+        />
+      )}
       <Section
         title={t('ingredients.form.measuresTitle')}
         hint={t('ingredients.form.measuresHint')}

@@ -40,7 +40,7 @@ export function blankIngredient(name = '', base_unit: BaseUnit = 'g'): Ingredien
 
 /** On a new ingredient, the measure and the price's unit follow each other until both are chosen. */
 export function useIngredientForm(start: IngredientValues | Ingredient): IngredientFormState {
-  const form = useZodForm(schema, start);
+  const form = useZodForm(schema, { ...start, counted_whole: null });
   const { subscribe, setValue } = form;
 
   useEffect(() => {
