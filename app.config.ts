@@ -52,7 +52,7 @@ const config: ExpoConfig = {
       data: [{ scheme: 'https', host, path: '/join' }],
     })),
   },
-  web: { output: 'single', favicon: './assets/icon.png', themeColor: CREAM },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: CREAM },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -4,7 +4,6 @@ const { getConfig } = require('expo/config');
 const { name, slug, version, scheme, userInterfaceStyle, web } = getConfig(
   path.dirname(__dirname),
 ).exp;
-const icon = '../assets/icon.png';
 
 // Native clients are built from the root, so only what Metro serves is needed here.
 module.exports = {
@@ -13,6 +12,6 @@ module.exports = {
   version,
   scheme,
   userInterfaceStyle,
-  icon,
-  web: { ...web, favicon: icon },
+  icon: '../assets/icon.png',
+  web: { ...web, favicon: '../assets/favicon.png' },
 };

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useDesk } from '@/hooks/useDesk';
+import { usePageTitle } from '@/hooks/usePageTitle';
 import { colors, sizes, space } from '@/theme/tokens';
 import { CuttingBoard } from './CuttingBoard';
 
@@ -22,6 +23,7 @@ interface Props {
 export function Doorway({ title, lead, onBack, children }: Props): ReactNode {
   const { t } = useTranslation();
   const desk = useDesk();
+  usePageTitle(title);
   return (
     <SafeAreaView role="main" style={styles.screen}>
       {desk && (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TodayCard } from '@/components/today/TodayCard';
+import { TodayCard, WaitingCard } from '@/components/today/TodayCard';
 import { Loaded } from '@/components/ui/Loaded';
 import { useLatestUnseenAlerts } from '@/hooks/useAlerts';
 import { useMenuSummary } from '@/hooks/useMargins';
@@ -18,8 +18,7 @@ export function AlertsCard(): ReactNode {
     title: t('shell.places.alerts'),
     onPress: () => router.push('/alerts'),
   } as const;
-  if (alerts.isPaused && !alerts.data)
-    return <TodayCard {...card} status={t('common.needsConnection')} />;
+  if (!alerts.data) return <WaitingCard {...card} query={alerts} />;
   return (
     <Loaded compact query={alerts}>
       {({ items, unseen_count: count }) => (

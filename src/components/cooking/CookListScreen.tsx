@@ -2,6 +2,7 @@ import type { FloorItem } from '@brunoise/core/contract/cooking';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Thumbnail } from '@/components/recipes/list/Thumbnail';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, NoMatch } from '@/components/ui/EmptyState';
@@ -37,7 +38,14 @@ function Recipes({ recipes }: { recipes: FloorItem[] }): ReactNode {
     );
   }
   const renderRow = ({ id, name, kind }: FloorItem): ReactNode => (
-    <Row title={name} detail={t(`floor.kinds.${kind}`)} onPress={() => router.push(cookPath(id))} />
+    <Row
+      leading={
+        kind !== 'ingredient' && <Thumbnail recipe={{ name, type: kind, photo_key: null }} />
+      }
+      title={name}
+      detail={t(`floor.kinds.${kind}`)}
+      onPress={() => router.push(cookPath(id))}
+    />
   );
   return (
     <>

@@ -2,7 +2,7 @@ import { checkKey, isOpen, tally } from '@brunoise/core/schedule/status';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TodayCard } from '@/components/today/TodayCard';
+import { TodayCard, WaitingCard } from '@/components/today/TodayCard';
 import { useTodaysChecks } from '@/hooks/useChecks';
 import { CheckRow } from './CheckRow';
 
@@ -13,16 +13,15 @@ const MOST_ROWS = 8;
 /** On Today: the checks that are due or overdue. */
 export function ChecksCard(): ReactNode {
   const { t } = useTranslation();
-  const { data, error, isPaused } = useTodaysChecks();
+  const query = useTodaysChecks();
+  const { data } = query;
   const card = {
     icon: 'thermometer-outline',
     title: t('haccp.checks'),
     onPress: () => router.navigate('/haccp'),
   } as const;
 
-  if (!data && isPaused) return <TodayCard {...card} status={t('common.needsConnection')} />;
-  if (!data)
-    return <TodayCard {...card} status={t(error ? 'common.loadFailed' : 'common.loading')} />;
+  if (!data) return <WaitingCard {...card} query={query} />;
   if (data.checks.length === 0) return <TodayCard {...card} status={t('haccp.none')} />;
 
   const counts = tally(data.checks);

@@ -31,11 +31,12 @@ function Quote({ ingredient, entry, product, name }: QuoteProps): ReactNode {
   const format = useFormat();
   const { id, base_unit } = ingredient;
   const switching = useSwitchSupplier(id, entry.id, t('ingredients.compare.switched', { name }));
+  const soldAs = product.description === ingredient.name ? '' : `${product.description}\n`;
   return (
     <View>
       <Row
         title={name}
-        detail={`${product.description}\n${format.pack(entry)} · ${format.day(entry.effective_on)}`}
+        detail={`${soldAs}${format.pack(entry)} · ${format.day(entry.effective_on)}`}
         value={entry.price_per_base && format.unitPrice(entry.price_per_base, base_unit)}
         trailing={
           entry.current && (

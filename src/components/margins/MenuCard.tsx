@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TodayCard } from '@/components/today/TodayCard';
+import { TodayCard, WaitingCard } from '@/components/today/TodayCard';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
@@ -55,8 +55,7 @@ export function MenuCard(): ReactNode {
     title: t('shell.places.overview'),
     onPress: () => router.push('/overview'),
   } as const;
-  if (summary.isPaused && !summary.data)
-    return <TodayCard {...card} status={t('common.needsConnection')} />;
+  if (!summary.data) return <WaitingCard {...card} query={summary} />;
 
   const renderCard = ({ has_recipes, dishes }: MenuSummary): ReactNode => {
     if (!has_recipes) return <FirstSteps />;

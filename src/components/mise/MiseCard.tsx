@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TodayCard } from '@/components/today/TodayCard';
+import { TodayCard, WaitingCard } from '@/components/today/TodayCard';
 import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { useFormat } from '@/hooks/useFormat';
@@ -12,13 +12,16 @@ import { progressOf } from './progress';
 
 const MOST_ROWS = 3;
 
+const open = (): void => router.navigate('/mise');
+const CARD = { icon: 'checkbox-outline', onPress: open } as const;
+
 function TodaysMise({ clock }: { clock: KitchenClock }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { member } = useIdentity();
   const mise = useMiseList(clock.today);
-  const open = (): void => router.navigate('/mise');
-  const card = { icon: 'checkbox-outline', title: t('shell.places.mise'), onPress: open } as const;
+  const card = { ...CARD, title: t('shell.places.mise') };
+  if (!mise.data) return <WaitingCard {...card} query={mise} />;
 
   const renderCard = (items: ShownMiseItem[]): ReactNode => {
     if (items.length === 0) return <TodayCard {...card} status={t('floor.mise.nothingToday')} />;
@@ -47,10 +50,8 @@ function TodaysMise({ clock }: { clock: KitchenClock }): ReactNode {
 
 /** On Today: how far the mise en place is, and what is still the member's to do. */
 export function MiseCard(): ReactNode {
-  const kitchenClock = useKitchenClock();
-  return (
-    <Loaded compact query={kitchenClock}>
-      {(clock) => <TodaysMise clock={clock} />}
-    </Loaded>
-  );
+  const { t } = useTranslation();
+  const clock = useKitchenClock();
+  if (!clock.data) return <WaitingCard {...CARD} title={t('shell.places.mise')} query={clock} />;
+  return <TodaysMise clock={clock.data} />;
 }

@@ -33,6 +33,7 @@ export function MiseList({ date, clock }: { date: string; clock: KitchenClock })
       );
     }
     const { words, percent, finished } = progressOf(items);
+    const anyRecipe = items.some((item) => item.recipe_id);
     const tone = finished ? 'good' : 'plain';
     return (
       <>
@@ -54,7 +55,10 @@ export function MiseList({ date, clock }: { date: string; clock: KitchenClock })
         {editing ? (
           <MiseEditor date={date} items={items} />
         ) : (
-          <List items={items} renderRow={(item) => <MiseRow item={item} clock={clock} />} />
+          <List
+            items={items}
+            renderRow={(item) => <MiseRow item={item} clock={clock} amongRecipes={anyRecipe} />}
+          />
         )}
       </>
     );

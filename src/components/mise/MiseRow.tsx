@@ -19,7 +19,11 @@ import { colors, sizes, space } from '@/theme/tokens';
 interface Props {
   item: ShownMiseItem;
   clock: KitchenClock;
+  /** Other rows end in a Cook button, so this one's quantity lines up with theirs. */
+  amongRecipes?: boolean;
 }
+
+const COOK_WIDTH = sizes.target + space.sm;
 
 /** Who ticked an item and when, or else whose it is. */
 function useByline({ item, clock }: Props): string | null {
@@ -35,7 +39,7 @@ function useByline({ item, clock }: Props): string | null {
   return item.assignee_name && t('floor.mise.forName', { name: item.assignee_name });
 }
 
-export function MiseRow({ item, clock }: Props): ReactNode {
+export function MiseRow({ item, clock, amongRecipes }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const toggle = useToggleTick();
@@ -50,7 +54,7 @@ export function MiseRow({ item, clock }: Props): ReactNode {
         role="checkbox"
         aria-checked={done}
         onPress={() => toggle(item).catch(toast.failed)}
-        style={styles.tick}
+        style={[styles.tick, !recipe_id && amongRecipes && styles.inLine]}
       >
         <TickBox ticked={done} />
         <Column gap="none" grow>
@@ -96,11 +100,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  inLine: { paddingRight: space.md + COOK_WIDTH },
   struck: { textDecorationLine: 'line-through' },
   what: { rowGap: 0 },
   cook: {
     alignItems: 'center',
-    minWidth: sizes.target + space.sm,
+    minWidth: COOK_WIDTH,
     borderLeftWidth: 1,
     borderColor: colors.rule,
   },

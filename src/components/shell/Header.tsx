@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,9 +8,10 @@ import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useDesk } from '@/hooks/useDesk';
 import { useOnline } from '@/hooks/useOnline';
+import { usePageTitle } from '@/hooks/usePageTitle';
 import { readable, sizes, space } from '@/theme/tokens';
 import { MenuSheet } from './MenuSheet';
-import { goBack } from './places';
+import { goBack, MENU } from './places';
 
 export interface HeaderProps {
   title: string;
@@ -27,22 +29,29 @@ export function Header({ title, subtitle, tab, parent, actions }: HeaderProps): 
   const [menuOpen, setMenuOpen] = useState(false);
   const desk = useDesk();
   const online = useOnline();
+  const here = usePathname();
+  const topLevel = tab || (desk && !parent && MENU.flat().some(({ path }) => path === here));
+  usePageTitle(title);
   return (
-    <Inline gap="none" style={[readable, styles.header, tab && styles.tab]}>
-      {!tab && (
+    <Inline gap="none" style={[readable, styles.header, topLevel && styles.topLevel]}>
+      {!topLevel && (
         <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(parent)} />
       )}
-      <Column gap="none" grow>
-        <Text kind="title" role="heading" aria-level={1} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text kind="small" tone="muted" numberOfLines={1}>
-            {subtitle}
+      <Inline grow style={styles.words}>
+        <Column gap="none" grow>
+          <Text kind="title" role="heading" aria-level={1} numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {!online && <Badge tone="pending" icon="cloud-offline-outline" label={t('common.offline')} />}
+          {subtitle ? (
+            <Text kind="small" tone="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {!online && (
+          <Badge tone="pending" icon="cloud-offline-outline" label={t('common.offline')} />
+        )}
+      </Inline>
       {actions}
       {tab && !desk && (
         <IconButton icon="menu" label={t('shell.menu')} onPress={() => setMenuOpen(true)} />
@@ -58,5 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: space.sm,
   },
-  tab: { paddingLeft: space.md },
+  words: { paddingRight: space.inset },
+  topLevel: { paddingLeft: space.md },
 });

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
-import { useHasSession } from '@/hooks/useIdentity';
+import { useHome } from '@/hooks/useIdentity';
+import { usePageTitle } from '@/hooks/usePageTitle';
 
 export function NotFound(): ReactNode {
   const { t } = useTranslation();
-  const home = useHasSession() ? '/' : '/sign-in';
+  const home = useHome();
+  usePageTitle(t('shell.notFound'));
   return (
     <Column grow justify="center" role="main">
       <EmptyState
@@ -16,7 +18,10 @@ export function NotFound(): ReactNode {
         title={t('shell.notFound')}
         message={t('shell.notFoundHint')}
       >
-        <Button label={t('shell.goHome')} onPress={() => router.replace(home)} />
+        <Button
+          label={t(home === '/' ? 'shell.goHome' : 'shell.goToSignIn')}
+          onPress={() => router.replace(home)}
+        />
       </EmptyState>
     </Column>
   );

@@ -39,7 +39,7 @@ export function Providers({ services, children }: Props): ReactNode {
   }, [runtime]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={[styles.root, ready && styles.ground]}>
       <RuntimeContext value={runtime}>
         <PersistQueryClientProvider client={runtime.queryClient} persistOptions={persistOptions}>
           <I18nextProvider i18n={i18n}>
@@ -52,5 +52,6 @@ export function Providers({ services, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: colors.page },
+  root: { flex: 1 },
+  ground: { backgroundColor: colors.page },
 });

@@ -17,9 +17,10 @@ interface Props extends HeaderProps {
 
 export function Screen({ children, footer, fixed, ...header }: Props): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const aboveTabBar = !useDesk() && header.tab;
+  const desk = useDesk();
+  const aboveTabBar = !desk && header.tab;
   const safe = {
-    paddingTop: top,
+    paddingTop: top + (desk ? space.sm : 0),
     paddingLeft: left,
     paddingRight: right,
     marginBottom: aboveTabBar ? 0 : bottom,
@@ -37,7 +38,10 @@ export function Screen({ children, footer, fixed, ...header }: Props): ReactNode
         </FormScroll>
       )}
       {footer && (
-        <Column gap="sm" style={[readable, styles.footer]}>
+        <Column
+          gap="sm"
+          style={[readable, styles.footer, !aboveTabBar && bottom === 0 && styles.atEdge]}
+        >
           {footer}
         </Column>
       )}
@@ -50,4 +54,5 @@ const styles = StyleSheet.create({
   fixed: { paddingHorizontal: space.md, paddingTop: space.xs },
   scrolling: { gap: space.lg, padding: space.md, paddingTop: space.xs },
   footer: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  atEdge: { paddingBottom: space.md },
 });

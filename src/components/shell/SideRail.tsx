@@ -8,13 +8,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIdentity } from '@/hooks/useIdentity';
 import { colors, radius, sizes, space } from '@/theme/tokens';
-import { goTo, MENU, partOf, placesFor, TABS } from './places';
+import { goTo, isAt, MENU, placesFor, TABS } from './places';
 import { Wordmark } from './Wordmark';
 
 export function SideRail(): ReactNode {
   const { t } = useTranslation();
   const { role } = useIdentity().member;
-  const here = partOf(usePathname());
+  const here = usePathname();
   return (
     <SafeAreaView role="navigation" edges={['top', 'left', 'bottom']} style={styles.rail}>
       <View style={styles.brand}>
@@ -24,7 +24,7 @@ export function SideRail(): ReactNode {
         {placesFor(role, [TABS, ...MENU]).map((group, index) => (
           <View key={index} style={styles.group}>
             {group.map((place) => {
-              const current = partOf(place.path) === here;
+              const current = isAt(place, here);
               const tone = current ? 'inverse' : 'plain';
               return (
                 <Touchable

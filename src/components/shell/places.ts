@@ -47,6 +47,18 @@ export function partOf(path: string): string {
   return path.split('/').find((segment) => /^\w/.test(segment) && segment !== 'index') ?? '';
 }
 
+/** The parts that have no place of their own, and the part from which each is opened. */
+const OPENED_FROM = new Map([
+  ['haccp-tasks', 'haccp'],
+  ['cook', ''],
+  ['queue', ''],
+]);
+
+export function isAt(place: Place, path: string): boolean {
+  const part = partOf(path);
+  return partOf(place.path) === (OPENED_FROM.get(part) ?? part);
+}
+
 export function mayOpen(role: Role, path: string): boolean {
   return (ACCESS.get(partOf(path)) ?? CHEFS_AND_MANAGERS).includes(role);
 }

@@ -50,7 +50,7 @@ function Products({
         <Row
           title={product.description}
           detail={[product.supplier_code, named.get(product.ingredient_id)?.name]
-            .filter(Boolean)
+            .filter((part) => part && part !== product.description)
             .join(' · ')}
           value={format.quantity(product.pack_qty, product.pack_unit)}
           onPress={() => onOpen(product)}

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { Loading } from '@/hooks/loading';
 import { radius, space, tones, type Tone } from '@/theme/tokens';
 
 interface Props {
@@ -50,6 +53,21 @@ export function TodayCard({
       </Touchable>
       {children}
     </RowGroup>
+  );
+}
+
+/** A card with no data yet keeps its name and its place, and says why. */
+export function WaitingCard({
+  query,
+  ...card
+}: Omit<Props, 'status'> & { query: Loading<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  if (query.isPaused) return <TodayCard {...card} status={t('common.needsConnection')} />;
+  if (!query.error) return <TodayCard {...card} status={t('common.loading')} />;
+  return (
+    <TodayCard {...card} tone="pending" status={t('common.loadFailed')}>
+      <Row icon="refresh" title={t('common.retry')} chevron={false} onPress={query.refetch} />
+    </TodayCard>
   );
 }
 

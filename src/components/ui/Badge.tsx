@@ -15,7 +15,7 @@ export function Badge({ label, tone = 'muted', icon }: Props): ReactNode {
   return (
     <Inline gap="xs" style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text kind="tag" tone={tone}>
+      <Text kind="tag" tone={tone} style={styles.label}>
         {label}
       </Text>
     </Inline>
@@ -29,4 +29,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radius.field,
   },
+  label: { textTransform: 'lowercase' },
 });

@@ -95,9 +95,21 @@ function IosLayer(layer: LayerProps): ReactNode {
   );
 }
 
+/** The modal itself forgets what opened it when one of its fields takes the focus. */
+function BrowserLayer(layer: LayerProps): ReactNode {
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(
+    () => () => {
+      if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+    },
+    [opener],
+  );
+  return <SystemModal {...layer} />;
+}
+
 /** Lays its content over the whole app, for as long as it is rendered. */
 export const Layer = Platform.select<(props: LayerProps) => ReactNode>({
   ios: IosLayer,
   android: AndroidLayer,
-  default: SystemModal,
+  default: BrowserLayer,
 });

@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode }
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { colors, radius, space } from '@/theme/tokens';
+import { sortRowsInPage } from './rowOrder';
 
 interface Props<T> {
   items: readonly T[];
@@ -16,7 +17,7 @@ interface Props<T> {
 }
 
 /** A browser reports a layout late, by when a search may have removed the row or reused its cell. */
-function Cell({ onLayout, index: _, ...view }: ViewProps & { index: number }): ReactNode {
+function Cell({ onLayout, index, ...view }: ViewProps & { index: number }): ReactNode {
   const latest = useRef(onLayout);
   useLayoutEffect(() => {
     latest.current = onLayout;
@@ -24,7 +25,8 @@ function Cell({ onLayout, index: _, ...view }: ViewProps & { index: number }): R
       latest.current = undefined;
     };
   }, [onLayout]);
-  return <View {...view} onLayout={(event) => latest.current?.(event)} />;
+  const place = Platform.OS === 'web' && { dataSet: { row: index } };
+  return <View {...view} {...place} onLayout={(event) => latest.current?.(event)} />;
 }
 
 /** A list of any length, drawn as one card of rows. It scrolls itself: use `<Screen fixed>`. */
@@ -41,6 +43,7 @@ export function List<T extends { id: string }>({
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });
   }, [topKey]);
+  const sortRows = (): void => sortRowsInPage(list.current?.getScrollableNode());
   return (
     <FlashList
       ref={list}
@@ -65,6 +68,7 @@ export function List<T extends { id: string }>({
       ListFooterComponentStyle={styles.above}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
+      onCommitLayoutEffect={Platform.select({ web: sortRows })}
       contentContainerStyle={styles.below}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -39,7 +39,7 @@ export function Row({
     <>
       {leading}
       {icon && <Icon name={icon} tone={tone} />}
-      <Column gap="none" grow>
+      <Column gap="none" style={styles.words}>
         <Text tone={tone} numberOfLines={titleLines}>
           {title}
         </Text>
@@ -75,10 +75,14 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.inset,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.inset,
     minHeight: sizes.target + space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  end: { maxWidth: '55%' },
+  // With less room than this for the words, as in large text, the figure goes under them.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  end: { maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -38,7 +38,7 @@ export function Sheet({ title, onClose, children, footer, fixed, topmost }: Shee
           ]}
         >
           <Inline style={styles.header}>
-            <Text kind="heading" role="heading" aria-level={2} grow>
+            <Text kind="heading" role="heading" aria-level={2} numberOfLines={3} grow>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />

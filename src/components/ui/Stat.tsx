@@ -15,7 +15,7 @@ interface Props {
 /** A figure under its name. */
 export function Stat({ label, value, detail, tone, size = 'heading', align }: Props): ReactNode {
   return (
-    <Column gap="none" accessible style={{ flexShrink: 1 }}>
+    <Column gap="none" accessible style={{ flexShrink: 1, flexGrow: align === 'right' ? 1 : 0 }}>
       <Text kind="small" tone="muted" align={align}>
         {label}
       </Text>

@@ -16,6 +16,7 @@ export interface StepperProps extends FieldProps {
 export function Stepper({ value, onChange, most, ...field }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
+  const [focused, setFocused] = useState(false);
   const { label } = field;
   const type = (text: string): void => {
     setTyped(text);
@@ -28,7 +29,7 @@ export function Stepper({ value, onChange, most, ...field }: StepperProps): Reac
   const unusable = Boolean(typed) && Number(typed) !== value;
   return (
     <Field {...field} error={unusable ? t('common.wholeNumber', { least: 1, most }) : field.error}>
-      <View style={[fieldStyles.box, styles.pill]}>
+      <View style={[fieldStyles.box, focused && fieldStyles.focused, styles.pill]}>
         <IconButton
           icon="remove"
           label={t('common.less', { label })}
@@ -43,7 +44,11 @@ export function Stepper({ value, onChange, most, ...field }: StepperProps): Reac
           selectTextOnFocus
           value={typed ?? String(value)}
           onChangeText={type}
-          onBlur={() => setTyped(null)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            setTyped(null);
+          }}
           style={[fieldStyles.input, styles.figure]}
         />
         <IconButton

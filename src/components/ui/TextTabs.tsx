@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, space } from '@/theme/tokens';
+import { colors, radius, space } from '@/theme/tokens';
 import { Inline } from './Layout';
 import type { Choice } from './Pills';
 import { Text } from './Text';
@@ -20,13 +20,14 @@ export function TextTabs<T>({ tabs, value, onChange }: Props<T>): ReactNode {
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
     >
-      <Inline gap="md" role="tablist">
+      <Inline gap="xs" role="tablist">
         {tabs.map((tab) => (
           <Touchable
             key={tab.label}
             role="tab"
             aria-selected={tab.value === value}
             onPress={() => onChange(tab.value)}
+            style={styles.target}
           >
             <View style={[styles.tab, tab.value === value && styles.selected]}>
               <Text tone={tab.value === value ? 'plain' : 'muted'} align="center">
@@ -40,8 +41,12 @@ export function TextTabs<T>({ tabs, value, onChange }: Props<T>): ReactNode {
   );
 }
 
+/** Room for the press and the focus ring to show around a label. */
+const INSET = 6;
+
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -INSET },
+  target: { paddingHorizontal: INSET, borderRadius: radius.field },
   tab: { paddingVertical: space.xs, borderBottomWidth: 2, borderColor: 'transparent' },
   selected: { borderColor: colors.ink },
 });

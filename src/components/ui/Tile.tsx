@@ -24,5 +24,11 @@ export function Tile({ icon, label, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: space.xs },
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingHorizontal: space.xs,
+  },
 });

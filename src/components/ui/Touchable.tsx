@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, sizes } from '@/theme/tokens';
 
@@ -18,6 +24,12 @@ export function Touchable({
   role = 'button',
   ...rest
 }: Props): ReactNode {
+  // In a browser, the space bar presses only buttons by itself.
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (event.key !== ' ' || rest.disabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  };
   return (
     <TouchableRipple
       borderless
@@ -26,6 +38,7 @@ export function Touchable({
       underlayColor={colors.pressed}
       onPress={() => onPress()}
       style={[styles.target, style]}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       {...rest}
     >
       <>{children}</>

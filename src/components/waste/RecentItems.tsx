@@ -1,10 +1,11 @@
 import type { FloorItem } from '@brunoise/core/contract/cooking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/theme/tokens';
 
 interface Props {
   items: FloorItem[];
@@ -20,8 +21,13 @@ export function RecentItems({ items, onPick }: Props): ReactNode {
       <Text kind="small" tone="muted">
         {t('floor.waste.recent')}
       </Text>
-      <ScrollView key={items[0]?.id} horizontal showsHorizontalScrollIndicator={false}>
-        <Inline>
+      <ScrollView
+        key={items[0]?.id}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+      >
+        <Inline style={styles.items}>
           {items.map((item) => (
             <Button
               key={item.id}
@@ -36,3 +42,8 @@ export function RecentItems({ items, onPick }: Props): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.md },
+  items: { paddingHorizontal: space.md },
+});

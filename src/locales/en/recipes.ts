@@ -88,6 +88,7 @@ export const recipes = {
     yieldUnit: 'Yield unit',
     yieldHint: 'Yield is what is left after cooking. Leave it blank to count only in portions.',
     perPortion: 'a portion',
+    noCostYet: 'Add a line to see the cost.',
     resendPhoto: 'Send the photo again',
     conversionsHint: 'Only needed when another recipe uses this one in another kind of unit.',
     addConversion: 'Add a conversion',
@@ -186,7 +187,7 @@ export const recipes = {
     title: 'Paste a recipe',
     text: 'Recipe text',
     example:
-      'Leek soup\nServes 4\n\n500 g leeks\n2 tbsp butter\n1 l chicken stock\n\n1. Sweat the leeks in the butter.',
+      'Leek soup\nServes 4\n\n500 g leeks\n2 tbsp butter\n1 L chicken stock\n\n1. Sweat the leeks in the butter.',
     hint: 'From a note, a web page or a spreadsheet. You check it before it is saved.',
     blank: 'Paste or type a recipe first',
     read: 'Read recipe',

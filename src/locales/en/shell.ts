@@ -1,5 +1,6 @@
 export const shell = {
   appName: 'Brunoise',
+  pageTitle: '{{title}} · Brunoise',
   menu: 'Menu',
   places: {
     today: 'Today',
@@ -20,6 +21,7 @@ export const shell = {
   notFound: 'This page is not on the menu',
   notFoundHint: 'The link may be old, or mistyped.',
   goHome: 'Go to Today',
+  goToSignIn: 'Go to sign-in',
   crashed: 'This screen stopped working',
   crashedHint: 'Your drafts and any work waiting to sync are safe.',
 } as const;

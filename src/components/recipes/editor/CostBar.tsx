@@ -34,6 +34,13 @@ function LiveCost(): ReactNode {
   const earnings = earningsOf({ ...(terms ?? NO_MENU_PRICE), portions: draft.portions }, cost);
   const measures = draft.type === 'sub' && cost.complete && draftMeasures(draft);
   const perBase = measures && costPerBase(measures, cost.total);
+  if (draft.lines.length === 0) {
+    return (
+      <Text kind="small" tone="muted" role="status" grow>
+        {t('recipes.editor.noCostYet')}
+      </Text>
+    );
+  }
   return (
     <Column gap="none" grow accessible role="status">
       <Inline wrap align="baseline" style={styles.cost}>

@@ -25,8 +25,12 @@ function monogram(name: string): string {
   return initial.toUpperCase() + (next?.toUpperCase() ?? second);
 }
 
+interface Props {
+  recipe: Pick<RecipeRow, 'name' | 'type' | 'photo_key'>;
+}
+
 /** A recipe's photo, or else its monogram on a plate or a pot. */
-export function Thumbnail({ recipe: { photo_key, name, type } }: { recipe: RecipeRow }): ReactNode {
+export function Thumbnail({ recipe: { photo_key, name, type } }: Props): ReactNode {
   if (photo_key) return <Photo key={photo_key} photo={photo_key} label="" style={styles.photo} />;
   const [rim, body] = DRAWINGS[type];
   return (
