@@ -63,6 +63,8 @@ const tally = z.object({
   accepted: count,
   skipped: count,
   applied: count,
+  /** Those of the applied lines that became the price in use. */
+  in_use: count,
   unmatched: count,
   unknown_vat: count,
 });

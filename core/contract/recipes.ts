@@ -149,7 +149,10 @@ export const recipeCalls = {
     path: '/recipes',
     roles,
     effect: 'costing',
-    body: recipeInput,
+    body: recipeInput.safeExtend({
+      /** Sent again with the same name, it saves the same recipe and not a second one. */
+      client_id: id.optional(),
+    }),
     reply: recipe,
     status: 201,
   },

@@ -1,4 +1,5 @@
-import { toDecimal, uncut } from '../numbers/exact';
+import { Refusal } from '../contract/errors';
+import { toDecimal, uncut, type Exact } from '../numbers/exact';
 import {
   conversion,
   convertibleUnits,
@@ -33,6 +34,18 @@ export function sizeQuestion(
   };
 }
 
+/** From lighter than popcorn to heavier than salt. Beyond these, g and kg were mixed up. */
+const LITRE_GRAMS = { least: 10, most: 5000 };
+
+function densityOf(litreGrams: Exact): string {
+  if (litreGrams.lt(LITRE_GRAMS.least) || litreGrams.gt(LITRE_GRAMS.most)) {
+    throw new Refusal(422, 'invalid', 'No food weighs that. A litre of water is 1000 g, or 1 kg.', {
+      'size.qty': 'Check the unit',
+    });
+  }
+  return toDecimal(litreGrams.div(1000));
+}
+
 /** The item once it is known that one of `question.unit` is `qty` `unit`. */
 export function withAnswer<T extends Measures | RecipeMeasures>(
   item: T,
@@ -44,7 +57,7 @@ export function withAnswer<T extends Measures | RecipeMeasures>(
   }
   const grams = conversion(unit, 'g', item)?.mul(uncut(qty));
   if (grams && question.unit === 'piece') return { ...item, grams_per_piece: toDecimal(grams) };
-  if (grams && question.unit === 'l') return { ...item, grams_per_ml: toDecimal(grams.div(1000)) };
+  if (grams && question.unit === 'l') return { ...item, grams_per_ml: densityOf(grams) };
   return {
     ...item,
     custom_units: [...(item.custom_units ?? []), { name: question.unit, qty, unit }],

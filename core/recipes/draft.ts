@@ -25,6 +25,8 @@ type Conversions = 'grams_per_piece' | 'grams_per_ml' | 'custom_units';
 export interface RecipeDraft extends DraftTerms, Pick<Recipe, AsSaved | Conversions> {
   /** The revision that the edit began from. */
   revision: number;
+  /** Tells the server that a second try at saving a new recipe is the same one. */
+  client_id?: string;
   /** Blank where the yield is the portions. */
   yield_qty: string | null;
   lines: DraftLine[];
@@ -94,11 +96,15 @@ function secondsOf(minutes: string): number {
 }
 
 /** What a save sends. `idOfNew` gives the id of an ingredient that a line only names. */
-export function inputOf(draft: RecipeDraft, idOfNew: (name: string) => string | null): RecipeInput {
+export function inputOf(
+  draft: RecipeDraft,
+  idOfNew: (name: string) => string | null,
+): RecipeInput & Pick<RecipeDraft, 'client_id'> {
   const { name, type, photo_key, grams_per_piece, grams_per_ml, custom_units } = draft;
   const { selling_price, price_includes_vat, vat_pct, target_margin_pct } = draft;
   return {
     ...{ name, type, photo_key, grams_per_piece, grams_per_ml, custom_units },
+    client_id: draft.client_id,
     ...outputOf(draft),
     ...(type === 'dish' && { selling_price, target_margin_pct: target_margin_pct ?? '' }),
     ...(type === 'dish' && selling_price && { price_includes_vat, vat_pct }),
@@ -143,7 +149,10 @@ export function draftSchema(pantry: Pantry): z.ZodType<RecipeDraft, RecipeDraft>
     }
     const hasBasis = typeof input.price_includes_vat === 'boolean';
     if (hasBasis && !input.vat_pct) report(['vat_pct'], 'Enter the rate, or 0');
-    if (!hasBasis && input.vat_pct) report(['price_includes_vat'], 'Choose one');
+    // Taken as excluded, a price that includes VAT would show too high a margin.
+    if (!hasBasis && (input.vat_pct || Number(input.selling_price) > 0)) {
+      report(['price_includes_vat'], 'Choose one');
+    }
     if (draft.entry.trim()) report(['entry'], 'Add this line, or clear it');
   });
 }

@@ -104,6 +104,7 @@ describe('a draft', () => {
     [{ yield_qty: '4', yield_unit: 'portion' }, 'yield_qty'],
     [{ selling_price: '9', price_includes_vat: true }, 'vat_pct'],
     [{ selling_price: '9', vat_pct: '9' }, 'price_includes_vat'],
+    [{ selling_price: '9' }, 'price_includes_vat'],
     [{ steps: [{ text: 'Rest', minutes: 'a while' }] }, 'steps.0.minutes'],
   ])('%j is refused at %s', (fields, path) => {
     expect(faults(fields)).toEqual([path]);

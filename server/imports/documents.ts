@@ -34,6 +34,7 @@ const NO_LINES: Tally = {
   applied: 0,
   unmatched: 0,
   unknown_vat: 0,
+  in_use: 0,
 };
 
 function describe(stored: Stored): ImportDocument {

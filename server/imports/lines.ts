@@ -113,6 +113,7 @@ export async function saveLines(
            count(*) FILTER (WHERE stage = 'accepted') AS accepted,
            count(*) FILTER (WHERE stage = 'skipped') AS skipped,
            count(*) FILTER (WHERE stage = 'applied') AS applied,
+           count(*) FILTER (WHERE effect ->> 'outcome' = 'current') AS in_use,
            count(*) FILTER (WHERE stage = 'pending' AND reasons = '["no_match"]') AS unmatched,
            count(*) FILTER (WHERE stage = 'pending' AND reasons ? 'unknown_vat') AS unknown_vat
          FROM import_lines WHERE document_id = $1

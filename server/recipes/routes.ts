@@ -1,14 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { notFound } from '@brunoise/core/contract/errors';
 import type { recipeCalls } from '@brunoise/core/contract/recipes';
 import type { Handlers } from '../http/handlers';
 import { getRecipe, listRecipes, loadTree } from './read';
 import { archiveRecipe, deleteRecipe, restoreRecipe } from './removal';
-import { saveRecipe } from './save';
+import { createRecipe, saveRecipe } from './save';
 
 export const recipeRoutes: Handlers<typeof recipeCalls> = {
   listRecipes: (work, { query }) => listRecipes(work, query),
-  createRecipe: (work, { body }) => saveRecipe(work, { ...body, id: randomUUID(), revision: null }),
+  createRecipe: (work, { body: { client_id, ...input } }) => createRecipe(work, input, client_id),
   getRecipe: (work, { params }) => getRecipe(work, params.id),
   async getRecipeTree(work, { params }) {
     const tree = await loadTree(work, [params.id]);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { byId } from '@brunoise/core/collections';
 import { invalid, notFound, staleRevision } from '@brunoise/core/contract/errors';
 import type { Recipe, RecipeInput } from '@brunoise/core/contract/recipes';
@@ -5,7 +6,7 @@ import { menuTermsOf } from '@brunoise/core/costing/menuTerms';
 import { isRepriced } from '@brunoise/core/margins/causes';
 import { Any } from 'typeorm';
 import { recost } from '../costing/recost';
-import { insertRows } from '../db/sql';
+import { insertRows, oneRow } from '../db/sql';
 import { keepPricings } from '../margins/pricings';
 import { keepRecipeVersions } from '../margins/versions';
 import { attachPhoto } from '../media/service';
@@ -104,4 +105,20 @@ export async function saveRecipes(work: Work, saves: readonly RecipeSave[]): Pro
 export async function saveRecipe(work: Work, save: RecipeSave): Promise<Recipe> {
   await saveRecipes(work, [save]);
   return getRecipe(work, save.id);
+}
+
+/** A save whose reply was lost comes again. It replaces its first try, but never a later edit. */
+export async function createRecipe(
+  work: Work,
+  input: RecipeInput,
+  clientId?: string,
+): Promise<Recipe> {
+  const create = (id: string): Promise<Recipe> =>
+    saveRecipe(work, { ...input, id, revision: null });
+  if (!clientId) return create(randomUUID());
+  const { id } = await oneRow<{ id: string }>(work.db, 'SELECT md5($1)::uuid AS id', [
+    `${work.orgId}${clientId}${input.name}`,
+  ]);
+  const [first] = await findRecipes(work, [id]);
+  return create(first && (first.revision > 1 || first.archived) ? randomUUID() : id);
 }

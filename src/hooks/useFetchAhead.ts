@@ -1,7 +1,7 @@
 import { byId } from '@brunoise/core/collections';
 import { addDays, MINUTE_MS } from '@brunoise/core/schedule/dates';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useCall, useList } from './calls';
 import { KEPT, useKeptBook, useKeptNames } from './useCooking';
 import { useIdentity } from './useIdentity';
@@ -12,21 +12,23 @@ const HEAD_START_MS = 1500;
 const LISTS_MS = MINUTE_MS;
 const BOOK_MS = 15 * MINUTE_MS;
 
-/** Fetches a query once its data has this age. A failure is tried again a minute later. */
+/** Fetches a query when the app opens, and at this age. A failure is tried again a minute later. */
 function useRenewal(
   { dataUpdatedAt, errorUpdatedAt, refetch }: UseQueryResult,
   ageMs: number,
 ): void {
   const online = useOnline();
+  const [openedAt] = useState(Date.now);
   useEffect(() => {
     if (!online) return;
-    const due = Math.max(dataUpdatedAt + ageMs, errorUpdatedAt + MINUTE_MS);
+    const staleAt = dataUpdatedAt < openedAt ? 0 : dataUpdatedAt + ageMs;
+    const due = Math.max(staleAt, errorUpdatedAt + MINUTE_MS);
     const timer = setTimeout(
       () => refetch({ cancelRefetch: false }),
       Math.max(HEAD_START_MS, due - Date.now()),
     );
     return () => clearTimeout(timer);
-  }, [online, dataUpdatedAt, errorUpdatedAt, ageMs, refetch]);
+  }, [online, openedAt, dataUpdatedAt, errorUpdatedAt, ageMs, refetch]);
 }
 
 /** Keeps on the device what a shift needs with no signal, whichever screens were opened before. */

@@ -22,6 +22,12 @@ export function useIdentity(): SignedIn {
   return signedIn;
 }
 
+/** Names the location for a member of several, who could mistake one's lists for another's. */
+export function useLocationHint(): string | undefined {
+  const { location, locations } = useIdentity();
+  return locations.length > 1 ? location.name : undefined;
+}
+
 /** Null until a member is signed in and has a location. */
 export function useSignedIn(): SignedIn | null {
   const { identity, locationId, token } = useSessionStore();

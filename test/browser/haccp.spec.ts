@@ -44,7 +44,7 @@ test('acceptance 7: a required photo blocks the sign-off, and stays with its cor
   await addPhoto(page);
   await button(page, 'Sign off').click();
   await button(page, /Freezer.*Done/).click();
-  await button(page, 'Correct').click();
+  await button(page, 'Correct a mistake').click();
   await field(page, 'Temperature').fill('-19.5');
   await button(page, 'Save correction').click();
   await expect(text(page, /Corrects −29.5/)).toBeVisible();

@@ -40,7 +40,7 @@ test('a pasted recipe is priced in place, from an empty organization', async ({
   kitchen: { chef },
 }) => {
   const price = async (name, amount) => {
-    await expect(text(page, `What does ${name} cost?`)).toBeVisible();
+    await expect(text(page, `What do you pay for ${name}?`)).toBeVisible();
     await enter(page, 'Price', amount);
   };
   await openAs(page, chef, '/recipes');

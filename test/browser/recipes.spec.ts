@@ -30,6 +30,8 @@ test('acceptance 1: a dish shows its cost and margin', async ({ page, server, ki
   await field(page, 'Quantity of Butter').fill('50');
   await field(page, 'Selling price').fill('10.00');
   await expect(costBar(page)).toContainText(/^€0\.60.*94\.0%/);
+  await page.getByRole('radio', { name: 'Excluded' }).click();
+  await field(page, 'VAT rate').fill('9');
 
   await save(page);
   await button(page, 'Back').click();

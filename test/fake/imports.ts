@@ -61,6 +61,7 @@ export function fakeImports(tables) {
     const count = (stage, test = Boolean) => linesOf(document.id, { stage }).filter(test).length;
     const tally = {
       ...Object.fromEntries(STAGES.map((stage) => [stage, count(stage)])),
+      in_use: count('applied', ({ effect }) => effect.outcome === 'current'),
       unmatched: count('pending', takesInBulk('new', [])),
       unknown_vat: count('pending', ({ reasons }) => reasons.includes('unknown_vat')),
     };

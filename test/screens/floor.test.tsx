@@ -3,7 +3,7 @@ import { useTimerStore } from '@/stores/timers';
 import { createFakeBackend } from '../fake/backend';
 import { dish, enterBook, ingredient, sub } from '../support/book';
 import { plan, tick, wasteOf } from '../support/floor';
-import { pass } from './gestures';
+import { pass, press } from './gestures';
 import { renderApp } from './renderApp';
 
 async function cooksKitchen(prepare) {
@@ -36,6 +36,21 @@ test("a colleague's tick appears by itself, and an untick spares one that was no
   await pass(100);
   const { items } = await backend.listMiseItems({ query: item });
   expect(items[0].ticks).toEqual([unseen]);
+});
+
+test('a dish is planned in portions, and finishes a half-typed name', async () => {
+  const backend = createFakeBackend('chef');
+  await enterBook(backend, { recipes: [dish('Fish pie', [], { portions: 4 })] });
+  await renderApp(backend, '/mise');
+  await press('Add item');
+  fireEvent.changeText(screen.getByLabelText('What to prepare'), 'fish');
+  fireEvent.changeText(screen.getByLabelText('Quantity'), '30');
+  await press('No recipe');
+  await press('Fish pie');
+  await press('Save');
+  expect(sent(backend, 'createMiseItem')).toMatchObject([
+    { label: 'Fish pie', qty: '30', unit: 'portion' },
+  ]);
 });
 
 test('waste of a recent item is three taps and a number, within its limit', async () => {

@@ -228,3 +228,15 @@ test('pages hold each row once, also among equal names', async () => {
     refusal(422),
   );
 });
+
+test('a new recipe that is sent again is made once, and never undoes a later edit', async () => {
+  const body = { ...Plate, name: 'Pie', client_id: crypto.randomUUID() };
+  const first = await chef.createRecipe({ body });
+  await chef.createRecipe({ body });
+  const last = await chef.createRecipe({ body: { ...body, portions: 2 } });
+  expect(last).toMatchObject({ id: first.id, portions: 2 });
+
+  await chef.updateRecipe({ params: last, body: { ...last, portions: 3 } });
+  expect((await chef.createRecipe({ body })).id).not.toBe(first.id);
+  expect((await chef.getRecipe({ params: first })).portions).toBe(3);
+});

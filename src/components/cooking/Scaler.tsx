@@ -1,6 +1,7 @@
 import type { CookingRecipe } from '@brunoise/core/contract/cooking';
 import { LIMITS } from '@brunoise/core/limits';
 import { toRounded, type Exact } from '@brunoise/core/numbers/exact';
+import { isOneBatch } from '@brunoise/core/recipes/batch';
 import { isRecipeUnit } from '@brunoise/core/units/standard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +30,7 @@ export function Scaler({ recipe, batches, onChange }: Props): ReactNode {
   return (
     <Inline justify="space-between" align="flex-start" wrap>
       <Stepper
-        label={t('floor.cooking.portions')}
+        label={t(isOneBatch(recipe) ? 'floor.cooking.batches' : 'floor.cooking.portions')}
         value={shown}
         most={LIMITS.portions}
         onChange={change}

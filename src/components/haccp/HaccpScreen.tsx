@@ -13,7 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useTodaysChecks, type Checks } from '@/hooks/useChecks';
-import { useIdentity } from '@/hooks/useIdentity';
+import { useIdentity, useLocationHint } from '@/hooks/useIdentity';
 import { CheckRow } from './CheckRow';
 import { openSignOff } from './links';
 import { dayTitle } from './useCheckWords';
@@ -80,12 +80,13 @@ export function HaccpScreen(): ReactNode {
   const { t } = useTranslation();
   const { leads } = useIdentity();
   const today = useTodaysChecks();
+  const day = today.data && dayTitle(today.data.clock.today);
   const next = today.data?.checks.find(isOpen);
   return (
     <Screen
       tab
       title={t('shell.places.haccp')}
-      subtitle={today.data && dayTitle(today.data.clock.today)}
+      subtitle={[useLocationHint(), day].filter(Boolean).join(' · ')}
       footer={next && <Button label={t('haccp.signNext')} onPress={() => openSignOff(next)} />}
     >
       <Loaded query={today}>{(data) => <TodaysChecks {...data} />}</Loaded>

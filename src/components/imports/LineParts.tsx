@@ -8,8 +8,14 @@ import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 
+interface MoveProps {
+  comparison: Comparison;
+  /** The old price stays in use. */
+  aside?: boolean;
+}
+
 /** The new price per kg, litre or piece, beside the old one. */
-export function PriceMove({ comparison }: { comparison: Comparison }): ReactNode {
+export function PriceMove({ comparison, aside }: MoveProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { base_unit, old_price_per_base: old, new_price_per_base: price, change_pct } = comparison;
@@ -22,7 +28,9 @@ export function PriceMove({ comparison }: { comparison: Comparison }): ReactNode
         <Text kind="small" tone="muted">
           {old === price
             ? t('imports.line.unchanged')
-            : t('imports.line.from', { price: format.unitPrice(old, base_unit) })}
+            : t(aside ? 'imports.line.against' : 'imports.line.from', {
+                price: format.unitPrice(old, base_unit),
+              })}
         </Text>
       )}
       {change_pct !== null && old !== price && (

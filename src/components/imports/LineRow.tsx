@@ -115,15 +115,16 @@ export function LineRow({ line, onEdit, closed }: Props & { closed: boolean }): 
   const { decision, reasons, outcome, applied } = line;
   const pending = decision === 'pending';
   const barred = isBarred(reasons);
+  const aside = outcome !== null && outcome !== 'current';
   const content = (
     <Column gap="xs">
       <AsPrinted line={line} />
       {decision !== 'skip' && <Match line={line} />}
-      {decision !== 'skip' && <PriceMove comparison={line} />}
+      {decision !== 'skip' && <PriceMove comparison={line} aside={aside} />}
       {(pending || barred || reasons.includes('no_price')) && (
         <Reasons reasons={reasons} urgent={pending} />
       )}
-      {outcome && outcome !== 'current' && <Remark text={t(`imports.outcomes.${outcome}`)} />}
+      {aside && <Remark text={t(`imports.outcomes.${outcome}`)} />}
     </Column>
   );
   if (barred || (closed && !applied)) return <View style={styles.line}>{content}</View>;

@@ -100,18 +100,21 @@ function AskHeading({ document }: Props): ReactNode {
 
 function Applied({ document: { tally } }: Props): ReactNode {
   const { t } = useTranslation();
+  const result = t(tally.in_use > 0 ? 'imports.appliedHint' : 'imports.appliedAside');
   return (
     <Notice
       tone="good"
       title={t('imports.applied', counted(tally.applied, useFormat()))}
-      message={t(tally.pending > 0 ? 'imports.appliedWithPending' : 'imports.appliedHint')}
+      message={tally.pending > 0 ? t('imports.appliedWithPending', { result }) : result}
     >
-      <Button
-        kind="outline"
-        icon="trending-up-outline"
-        label={t('imports.seeAlerts')}
-        onPress={() => router.push('/alerts')}
-      />
+      {tally.in_use > 0 && (
+        <Button
+          kind="outline"
+          icon="trending-up-outline"
+          label={t('imports.seeAlerts')}
+          onPress={() => router.push('/alerts')}
+        />
+      )}
     </Notice>
   );
 }

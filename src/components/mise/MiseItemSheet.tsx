@@ -1,4 +1,6 @@
+import type { FloorItem } from '@brunoise/core/contract/cooking';
 import { misePlan, type MiseItem } from '@brunoise/core/contract/mise';
+import { fold } from '@brunoise/core/text';
 import { convertibleUnits } from '@brunoise/core/units/convert';
 import { RECIPE_UNITS } from '@brunoise/core/units/standard';
 import type { ReactNode } from 'react';
@@ -47,16 +49,25 @@ export function MiseItemSheet({ date, item, onClose }: Props): ReactNode {
   const create = useCreateMiseItem();
   const update = useUpdateMiseItem();
   const remove = useDeleteMiseItem();
-  const { control, submit, getValues, setValue } = useZodForm(misePlan, item ?? BLANK);
+  const { control, submit, getFieldState, getValues, setValue } = useZodForm(
+    misePlan,
+    item ?? BLANK,
+  );
   const { field: chosen } = useController({ control, name: 'recipe_id' });
   const recipe = useCooking(chosen.value).data?.recipe;
 
+  const find = (wanted?: string | null): FloorItem | undefined =>
+    recipes.data?.find(({ id }) => id === wanted);
   // The recipe names the item, unless the chef has put it in their own words.
   const chooseRecipe = (recipeId: string | null): void => {
-    const nameOf = (wanted?: string | null): string =>
-      recipes.data?.find(({ id }) => id === wanted)?.name ?? '';
-    if (['', nameOf(chosen.value)].includes(getValues('label'))) {
+    const nameOf = (wanted?: string | null): string => find(wanted)?.name ?? '';
+    const label = getValues('label');
+    if (label === nameOf(chosen.value) || fold(nameOf(recipeId)).includes(fold(label))) {
       setValue('label', nameOf(recipeId), { shouldValidate: recipeId !== null });
+    }
+    // "30" beside a dish means portions.
+    if (!item && !getFieldState('unit').isDirty) {
+      setValue('unit', find(recipeId)?.kind === 'dish' ? 'portion' : BLANK.unit);
     }
     chosen.onChange(recipeId);
   };

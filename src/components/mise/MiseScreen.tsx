@@ -4,7 +4,7 @@ import { DayStepper } from '@/components/floor/DayStepper';
 import { useChosenDate } from '@/components/floor/useChosenDate';
 import { Screen } from '@/components/shell/Screen';
 import { Loaded } from '@/components/ui/Loaded';
-import { useIdentity } from '@/hooks/useIdentity';
+import { useIdentity, useLocationHint } from '@/hooks/useIdentity';
 import { useKitchenClock } from '@/hooks/useKitchenClock';
 import { MiseList } from './MiseList';
 import { PlanButtons } from './PlanButtons';
@@ -21,6 +21,7 @@ export function MiseScreen(): ReactNode {
       tab
       fixed
       title={t('shell.places.mise')}
+      subtitle={useLocationHint()}
       footer={leads && today ? <PlanButtons date={date ?? today} today={today} /> : null}
     >
       <Loaded query={kitchenClock}>

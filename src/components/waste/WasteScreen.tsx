@@ -6,6 +6,7 @@ import { useChosenDate } from '@/components/floor/useChosenDate';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
+import { useLocationHint } from '@/hooks/useIdentity';
 import { useKitchenClock } from '@/hooks/useKitchenClock';
 import { useRecentWaste } from '@/hooks/useWaste';
 import { RecentItems } from './RecentItems';
@@ -34,7 +35,7 @@ export function WasteScreen(): ReactNode {
   );
 
   return (
-    <Screen tab fixed title={t('shell.places.waste')} footer={footer}>
+    <Screen tab fixed title={t('shell.places.waste')} subtitle={useLocationHint()} footer={footer}>
       <Loaded query={kitchenClock}>
         {(clock) => (
           <>

@@ -83,6 +83,7 @@ export const floor = {
     emptyHint: 'Recipes appear here once a chef has written them.',
     addRecipe: 'Add a recipe',
     portions: 'Portions',
+    batches: 'Batches',
     makes: 'Makes',
     quantities: 'Quantities',
     steps: 'Steps',

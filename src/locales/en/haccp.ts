@@ -52,10 +52,11 @@ export const haccp = {
   noSuchCheck: 'This check is not on the list',
   noSuchCheckHint: 'Its task may have been changed or retired.',
 
-  correct: 'Correct',
+  correct: 'Correct a mistake',
   saveCorrection: 'Save correction',
   correcting: 'Correcting {{reading}} by {{name}}',
-  correctingHint: 'The original stays on record, marked as corrected.',
+  correctingHint:
+    'The original stays on record, marked as corrected. For a new reading, go back and sign off again.',
   corrected: 'Corrected',
   corrects: 'Corrects {{reading}} of {{when}}',
   received: 'Received {{when}}',

@@ -93,7 +93,8 @@ export const imports = {
   applied_one: '1 price applied',
   applied_other: '{{n}} prices applied',
   appliedHint: 'Costs and margins are up to date.',
-  appliedWithPending: 'Costs and margins are up to date. The lines to check can wait until later.',
+  appliedAside: 'None became the price in use, so no cost changed.',
+  appliedWithPending: '{{result}} The lines to check can wait until later.',
   heldBack: 'Some lines need another look, since their ingredients changed meanwhile.',
   seeAlerts: 'See price alerts',
   undone: 'Import undone',
@@ -107,6 +108,7 @@ export const imports = {
     withVat: 'with {{percent}}% VAT',
     charged: '{{qty}} charged at {{total}} in all',
     from: 'was {{price}}',
+    against: 'you pay {{price}}',
     unchanged: 'unchanged',
     skip: 'Skip',
     confirm: 'Confirm',
@@ -148,7 +150,7 @@ export const imports = {
   },
   outcomes: {
     offer: 'Kept as an offer, since you buy this elsewhere or as another product',
-    history: 'Only added to the history: another price stays in use',
+    history: 'Changes no cost: a later price, or that of your usual product, stays in use',
     upcoming: "Takes effect on the document's date",
   },
 

@@ -52,12 +52,12 @@ export const ingredients = {
   },
 
   ask: {
-    price: 'What does {{name}} cost?',
+    price: 'What do you pay for {{name}}?',
     priceHint: 'As you buy it, without VAT.',
     weight: 'What does one {{unit}} weigh?',
     size: 'How much is one {{unit}}?',
     litre: 'litre',
-    sizeHint: '{{name}} cannot be costed by the {{unit}} yet, so it adds nothing.',
+    sizeHint: '{{name}} cannot be costed by the {{unit}} yet.',
     oneMore: 'One more weight is needed.',
     savePrice: 'Save price',
     saveSize: 'Save size',

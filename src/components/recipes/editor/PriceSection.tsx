@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormChoice, FormNumber } from '@/components/form/fields';
@@ -21,6 +21,10 @@ export function PriceSection({ vatChosen, autoFocus }: Props): ReactNode {
   const format = useFormat();
   const { control, getFieldState } = useDraftForm();
   const [type, price] = useWatch({ control, name: ['type', 'selling_price'] });
+  const { errors, submitCount } = useFormState({
+    control,
+    name: ['price_includes_vat', 'vat_pct'],
+  });
   if (type !== 'dish') return null;
 
   const vat = (
@@ -40,8 +44,9 @@ export function PriceSection({ vatChosen, autoFocus }: Props): ReactNode {
     </Inline>
   );
   const asksVat = Boolean(price) && !vatChosen;
+  const heldUpSave = (errors.price_includes_vat ?? errors.vat_pct) && !errors.name && !errors.lines;
   return (
-    <InView when={asksVat && getFieldState('selling_price').isDirty}>
+    <InView when={heldUpSave ? submitCount : asksVat && getFieldState('selling_price').isDirty}>
       <Section title={t('recipes.price.title')}>
         <Inline align="flex-start">
           <FormNumber

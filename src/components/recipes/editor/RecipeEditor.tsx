@@ -5,6 +5,7 @@ import { Pantry } from '@brunoise/core/recipes/pantry';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import uuid from 'react-native-uuid';
 import { Screen } from '@/components/shell/Screen';
 import { Loaded } from '@/components/ui/Loaded';
 import { together, type Loading } from '@/hooks/loading';
@@ -48,9 +49,10 @@ function RecipeEditor({
       {...editor}
       pantry={pantry}
       vatChosen={defaults.vat_chosen}
-      startFrom={() =>
-        source?.data ? draftOf(source.data, defaults, pantry) : blankDraft(defaults)
-      }
+      startFrom={() => ({
+        ...(source?.data ? draftOf(source.data, defaults, pantry) : blankDraft(defaults)),
+        ...(!editor.id && { client_id: uuid.v4() }),
+      })}
     />
   );
 }
