@@ -51,7 +51,8 @@ export function fakeBook(tables) {
     if (fault) throw invalid(describeNestingFault(fault, (id) => recipeOf(id).name));
     const terms = menuTermsOf(body, recipes.get(params?.id), tables.settings);
     const steps = body.steps.map((step, index) => ({ ...step, order: index + 1 }));
-    return read('recipes', save(recipes, { ...body, ...terms, steps, ...params }));
+    const photo_key = recipes.get(params?.id)?.photo_key ?? null;
+    return read('recipes', save(recipes, { photo_key, ...body, ...terms, steps, ...params }));
   };
   const remove =
     (table) =>
