@@ -1,9 +1,10 @@
 import { append, byId } from '../collections';
 import { exact, ONE, ZERO, type Exact } from '../numbers/exact';
+import { fromRatio, times, type Term } from '../numbers/terms';
 import { mapInSteps, type Steps } from '../steps';
 import type { RecipeMeasures } from '../units/convert';
 import { batchAmount, boughtAmount, itemOf, type Line, type MeasuredIngredient } from './line';
-import { boundedSum } from './precision';
+import { boundedGather, boundedSum } from './precision';
 
 export interface BookIngredient extends MeasuredIngredient {
   id: string;
@@ -82,11 +83,10 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
     let cost = this.costs.get(recipeId);
     if (!cost) {
       const recipe: BookRecipe | undefined = this.recipes.get(recipeId);
-      const { total, complete } =
+      cost =
         recipe && !recipe.lines
-          ? { total: exact(recipe.exact_total_cost), complete: recipe.complete }
+          ? { total: fromRatio(recipe.exact_total_cost), complete: recipe.complete }
           : this.costLines(recipe?.lines ?? []);
-      cost = { total, complete };
       this.costs.set(recipeId, cost);
     }
     return cost;
@@ -103,25 +103,17 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
   }
 
   /** The cost of any lines, saved or still being typed. No lines at all is incomplete. */
-  costLines(lines: readonly Line[]): Cost & { lines: LineCost[] } {
-    const costs = lines.map((line) => this.costLine(line));
+  costLines(lines: readonly Line[]): Cost {
+    const rated = lines.map((line) => this.rateLine(line));
     return {
-      total: boundedSum(costs.map(({ cost }) => cost)),
-      complete: costs.length > 0 && costs.every(({ gap }) => !gap),
-      lines: costs,
+      total: boundedSum(rated.map(({ rate, amount }) => times(rate, amount ?? ZERO))),
+      complete: rated.length > 0 && rated.every(({ gap }) => !gap),
     };
   }
 
   costLine(line: Line): LineCost {
-    const amount = this.amountOf(line);
-    if (!amount)
-      return { cost: ZERO, amount: null, gap: amount === null ? 'conversion' : 'missing' };
-    if (line.sub_recipe_id) {
-      const { total, complete } = this.costOf(line.sub_recipe_id);
-      return { cost: total.mul(amount), amount, gap: complete ? null : 'sub_recipe' };
-    }
-    const price = this.priceOf(line.ingredient_id ?? '');
-    return { cost: price?.mul(amount) ?? ZERO, amount, gap: price ? null : 'price' };
+    const { rate, amount, gap } = this.rateLine(line);
+    return { cost: rate.mul(amount ?? ZERO), amount, gap };
   }
 
   /** These ingredients or recipes, and every recipe that uses one, each before its users. */
@@ -134,13 +126,13 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
    * linear in prices, so only the lines that lead to a moved ingredient are worked. With a move
    * of 1, the answer is how much of that ingredient each batch takes.
    */
-  *shift(priceMoves: ReadonlyMap<string, Exact>): Generator<[recipeId: string, move: Exact]> {
-    const parts = new Map<string, Exact[]>();
+  *shift(priceMoves: ReadonlyMap<string, Exact>): Generator<[recipeId: string, move: Term]> {
+    const parts = new Map<string, Term[]>();
     for (const id of this.above(priceMoves.keys())) {
-      const move = priceMoves.get(id) ?? boundedSum(parts.get(id) ?? []);
+      const move = priceMoves.get(id) ?? boundedGather(parts.get(id) ?? []);
       for (const use of this.usesOf(id)) {
         use.amount ??= this.amountOf(use.line) ?? ZERO;
-        append(parts, use.recipeId, move.mul(use.amount));
+        append(parts, use.recipeId, times(move, use.amount));
       }
       if (!priceMoves.has(id)) yield [id, move];
     }
@@ -163,6 +155,19 @@ export class Book<I extends BookIngredient = BookIngredient, R extends BookRecip
     return new Map(
       yield* mapInSteps(bought, ([id, amounts]) => [id, boundedSum(amounts)] as const),
     );
+  }
+
+  /** `rate` is the cost of one of what `amount` counts. */
+  private rateLine(line: Line): Omit<LineCost, 'cost'> & { rate: Exact } {
+    const amount = this.amountOf(line);
+    if (!amount)
+      return { rate: ZERO, amount: null, gap: amount === null ? 'conversion' : 'missing' };
+    if (line.sub_recipe_id) {
+      const { total, complete } = this.costOf(line.sub_recipe_id);
+      return { rate: total, amount, gap: complete ? null : 'sub_recipe' };
+    }
+    const price = this.priceOf(line.ingredient_id ?? '');
+    return { rate: price ?? ZERO, amount, gap: price ? null : 'price' };
   }
 
   private linesOf(recipeId: string): readonly Line[] {

@@ -1,4 +1,5 @@
 import { exact, HUNDRED, isZero, type Exact } from '../numbers/exact';
+import { fromRatio } from '../numbers/terms';
 import { conversion, type RecipeMeasures } from '../units/convert';
 import { BASE_UNITS, STANDARD_UNITS, type BaseUnit } from '../units/standard';
 import type { Cost } from './book';
@@ -67,7 +68,7 @@ export function earningsOf(recipe: PricedRecipe, { total, complete }: Cost): Ear
 
 /** The cost that a saved recipe carries. */
 export function savedCost(recipe: { exact_total_cost: string; complete: boolean }): Cost {
-  return { total: exact(recipe.exact_total_cost), complete: recipe.complete };
+  return { total: fromRatio(recipe.exact_total_cost), complete: recipe.complete };
 }
 
 /** The cost of one g, ml or piece of a recipe's output; null where it only yields portions. */

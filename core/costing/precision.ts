@@ -1,6 +1,7 @@
 import { Refusal } from '../contract/errors';
 import { LIMITS } from '../limits';
-import { sum, type Exact } from '../numbers/exact';
+import type { Exact } from '../numbers/exact';
+import { gather, reduced, type Term } from '../numbers/terms';
 
 // An exact cost gains the digits of every different pack size and yield under it, and the work of
 // reducing a fraction grows with the square of its digits.
@@ -15,11 +16,17 @@ function tooFine(subject: string): Refusal {
   return new Refusal(422, 'too_many_digits', message);
 }
 
-/** A sum that gives up as soon as it grows too long. */
-export function boundedSum(values: readonly Exact[]): Exact {
-  return sum(values, (denominator) => {
-    if (denominator >= LONGEST_WORKED) throw tooFine('This cost');
-  });
+function checkWorked(denominator: bigint): void {
+  if (denominator >= LONGEST_WORKED) throw tooFine('This cost');
+}
+
+/** Gives up as soon as the sum grows too long. */
+export function boundedGather(terms: readonly Term[]): Term {
+  return gather(terms, checkWorked);
+}
+
+export function boundedSum(terms: readonly Term[]): Exact {
+  return reduced(boundedGather(terms));
 }
 
 export function checkDigits(recipeName: string, { n, d }: Exact): void {

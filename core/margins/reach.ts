@@ -3,6 +3,7 @@ import { Book, type BookIngredient, type Cost } from '../costing/book';
 import { earningsOf, savedCost, type Earnings, type PricedRecipe } from '../costing/earnings';
 import type { Line } from '../costing/line';
 import { ONE, type Exact } from '../numbers/exact';
+import { reduced, sum } from '../numbers/terms';
 import type { RecipeMeasures } from '../units/convert';
 
 export type CostedRecipe = RecipeMeasures &
@@ -66,14 +67,14 @@ export class Reach {
     for (const [id, move] of this.book.shift(priceMoves)) {
       const recipe = this.book.recipes.get(id)!;
       const { total, complete } = this.costOf(recipe);
-      yield [recipe, { total: total.add(move), complete }];
+      yield [recipe, { total: sum([total, move]), complete }];
     }
   }
 
   *usage(ingredientId: string): Generator<Usage> {
     for (const [id, amount] of this.book.shift(new Map([[ingredientId, ONE]]))) {
       const recipe = this.book.recipes.get(id)!;
-      yield [recipe, amount.div(recipe.portions)];
+      yield [recipe, reduced(amount).div(recipe.portions)];
     }
   }
 
