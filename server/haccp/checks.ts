@@ -35,7 +35,7 @@ function checksOfDay(planned: Unsigned[], records: SignedRecord[], now: number):
   const all = new Map([...planned, ...records.toReversed()].map((one) => [checkKey(one), one]));
   return [...all]
     .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([key, check]) => judge({ ...check, records: signed.get(key) ?? [] }, now));
+    .map(([key, check]) => judge({ records: signed.get(key) ?? [], ...check }, now));
 }
 
 /** A period's checks, a day at a time. Records are read as they are needed. */

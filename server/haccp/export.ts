@@ -5,7 +5,7 @@ import { wallClockAt } from '@brunoise/core/schedule/calendar';
 import { standingRecords } from '@brunoise/core/schedule/status';
 import { calendarOf } from '../days/calendar';
 import type { Download } from '../http/handlers';
-import { writeCsv, type Cell } from '../tables/writeCsv';
+import { csvFile, csvText, type Cell } from '../tables/writeCsv';
 import type { Work } from '../work';
 import { checksByDay } from './checks';
 
@@ -50,12 +50,12 @@ export async function exportChecks(
     return `${date} ${time}`;
   });
   const cells = Object.values(columns);
-  const lines: Cell[][] = [Object.keys(columns)];
-  for await (const checks of checksByDay(work, location.id, period)) {
-    for (const check of checks) {
-      for (const record of check.records.length > 0 ? check.records : [undefined])
-        lines.push(cells.map((cell) => cell(check, record) ?? null));
-    }
-  }
-  return writeCsv(`haccp-${period.from}-to-${period.to}.csv`, lines, mark);
+  const rowsOf = (check: Check): Cell[][] =>
+    (check.records.length > 0 ? check.records : [undefined]).map((record) =>
+      cells.map((cell) => cell(check, record) ?? null),
+    );
+  const pieces = [csvText([Object.keys(columns)], mark)];
+  for await (const checks of checksByDay(work, location.id, period))
+    if (checks.length > 0) pieces.push(csvText(checks.flatMap(rowsOf), mark));
+  return csvFile(`haccp-${period.from}-to-${period.to}.csv`, pieces);
 }

@@ -34,7 +34,7 @@ export function termsOf({ name, kind, min_c, max_c, photo_required }: TaskTerms)
 export function withTerms(record: StoredRecord, versions: TaskVersion[] = []): SignedRecord {
   const version = versions[record.task_revision - 1];
   if (!version) throw new Error(`The task of sign-off ${record.id} is missing.`);
-  return { ...record, ...termsOf(version) };
+  return Object.assign(termsOf(version), record);
 }
 
 async function findRecord(work: Work, id: string): Promise<SignedRecord | null> {

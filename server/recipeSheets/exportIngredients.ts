@@ -5,7 +5,8 @@ import { sortByName } from '@brunoise/core/text';
 import { TRADE_UNITS } from '@brunoise/core/units/standard';
 import type { Download } from '../http/handlers';
 import { SupplierProducts, Suppliers } from '../suppliers/entities';
-import { writeCsv, type Cell } from '../tables/writeCsv';
+import { mapInSlices } from '../slices';
+import { csvFile, csvText, type Cell } from '../tables/writeCsv';
 import type { Work } from '../work';
 import { liveIngredients } from './book';
 
@@ -26,7 +27,7 @@ const HEADER = [
 export async function exportIngredients(work: Work, mark: DecimalMark): Promise<Download> {
   const suppliers = byId(await work.db.findBy(Suppliers, { org_id: work.orgId }));
   const products = byId(await work.db.findBy(SupplierProducts, { org_id: work.orgId }));
-  const rows = sortByName(await liveIngredients(work)).map((item): Cell[] => {
+  const rows = await mapInSlices(sortByName(await liveIngredients(work)), (item): Cell[] => {
     const { current_price: pack, exact_price_per_base: perBase } = item;
     const trade = TRADE_UNITS[item.base_unit];
     return [
@@ -42,5 +43,6 @@ export async function exportIngredients(work: Work, mark: DecimalMark): Promise<
       products.get(pack?.supplier_product_id ?? '')?.supplier_code ?? null,
     ];
   });
-  return writeCsv('ingredient-prices.csv', [HEADER, ...rows], mark);
+  const lines = await mapInSlices([HEADER, ...rows], (row) => csvText([row], mark));
+  return csvFile('ingredient-prices.csv', lines);
 }

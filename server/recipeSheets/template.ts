@@ -1,7 +1,7 @@
 import type { DecimalMark } from '@brunoise/core/numbers/typed';
 import type { Column } from '@brunoise/core/recipeSheets/columns';
 import type { Download } from '../http/handlers';
-import { writeCsv, type Cell } from '../tables/writeCsv';
+import { csvFile, csvText, type Cell } from '../tables/writeCsv';
 
 export const TEMPLATE_COLUMNS: readonly Column[] = [
   'recipe',
@@ -24,5 +24,5 @@ const EXAMPLE: Cell[][] = [
 ];
 
 export function recipeTemplate(mark: DecimalMark): Download {
-  return writeCsv('recipe-template.csv', [TEMPLATE_COLUMNS, ...EXAMPLE], mark);
+  return csvFile('recipe-template.csv', [csvText([TEMPLATE_COLUMNS, ...EXAMPLE], mark)]);
 }

@@ -29,15 +29,11 @@ export function csvText(rows: Rows, mark: DecimalMark): string {
   );
 }
 
-/** A file from pieces of `csvText`, for one too long to write without a pause. */
+/** A file from pieces of `csvText`, so that a long one can be written with pauses. */
 export function csvFile(name: string, pieces: readonly string[]): Download {
   return {
     name,
     contentType: 'text/csv; charset=utf-8',
     bytes: Buffer.from(`${BYTE_ORDER_MARK}${pieces.join('\r\n')}\r\n`),
   };
-}
-
-export function writeCsv(name: string, rows: Rows, mark: DecimalMark = '.'): Download {
-  return csvFile(name, [csvText(rows, mark)]);
 }
