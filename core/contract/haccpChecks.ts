@@ -42,7 +42,7 @@ export type SignOffInput = z.output<typeof signOffInput>;
 const checkFields = { ...taskTerms.shape, task_id: id, task_revision: z.number(), due_at: instant };
 
 /** A sign-off, with the name and limits that it was signed under. */
-export const haccpRecord = z.object({
+const haccpRecord = z.object({
   id,
   ...checkFields,
   value_c: figure.nullable(),

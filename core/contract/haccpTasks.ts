@@ -4,7 +4,16 @@ import { exact } from '../numbers/exact';
 import { CHEFS_AND_MANAGERS, EVERYONE } from '../roles';
 import { WEEKDAYS } from '../schedule/dates';
 import type { Calls } from './call';
-import { decimalBetween, figure, id, idParams, listOf, name, revision, wholeNumber } from './fields';
+import {
+  decimalBetween,
+  figure,
+  id,
+  idParams,
+  listOf,
+  name,
+  revision,
+  wholeNumber,
+} from './fields';
 import { pageOf, pageQuery } from './paging';
 
 export const TASK_KINDS = ['temperature', 'check'] as const;
@@ -35,7 +44,8 @@ function checkTask(task: z.output<typeof taskFields>, context: z.RefinementCtx):
   if (task.due_times.length === 0) fault('due_times', 'Enter a time');
   if (task.due_times.length > 1 && task.frequency !== 'per_shift')
     fault('due_times', 'Only a task for each shift has several times');
-  if (task.frequency === 'weekly' && task.weekdays.length !== 1) fault('weekdays', 'Choose one day');
+  if (task.frequency === 'weekly' && task.weekdays.length !== 1)
+    fault('weekdays', 'Choose one day');
   else if (task.weekdays.length === 0) fault('weekdays', 'Choose at least one day');
   if (task.min_c && task.max_c && exact(task.min_c).gt(task.max_c))
     fault('max_c', 'Enter no less than the lowest');
@@ -56,7 +66,7 @@ export const taskTerms = z.object({
 });
 export type TaskTerms = z.output<typeof taskTerms>;
 
-export const haccpTask = taskTerms.extend({
+const haccpTask = taskTerms.extend({
   id,
   location_id: id,
   revision: z.number(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { COLUMN_ROLES } from '../documents/reading';
+import { COLUMN_ROLES, DOCUMENT_KINDS } from '../documents/reading';
 import { OUTCOMES } from '../imports/effect';
-import { DECISIONS, IMPORT_KINDS, REASONS, STAGES } from '../imports/line';
+import { DECISIONS, REASONS, STAGES } from '../imports/line';
 import { LIMITS } from '../limits';
 import { CHEFS_AND_MANAGERS as roles } from '../roles';
 import { BASE_UNITS } from '../units/standard';
@@ -30,7 +30,7 @@ const columnRole = z.enum(COLUMN_ROLES).nullable();
 const rate = decimalBetween(0, 100);
 
 export const importInput = z.object({
-  kind: z.enum(IMPORT_KINDS, 'Choose invoice or pricelist'),
+  kind: z.enum(DOCUMENT_KINDS, 'Choose invoice or pricelist'),
   /** One file, or a photo of each page in order. */
   file_keys: listOf(id, LIMITS.documentPages).refine((keys) => keys.length > 0, 'Add a file'),
   supplier_id: id.nullish(),
@@ -70,9 +70,9 @@ const tally = z.object({
 });
 export type Tally = z.output<typeof tally>;
 
-export const importDocument = z.object({
+const importDocument = z.object({
   id,
-  kind: z.enum(IMPORT_KINDS),
+  kind: z.enum(DOCUMENT_KINDS),
   /** `applied` from the first line on. Its pending lines can still be finished. */
   status: z.enum(['processing', 'ready', 'failed', 'applied', 'undone']),
   error: z.string().nullable(),
@@ -101,7 +101,7 @@ export const importDocument = z.object({
 });
 export type ImportDocument = z.output<typeof importDocument>;
 
-export const importLine = z.object({
+const importLine = z.object({
   id,
   document_id: id,
   raw_text: z.string(),

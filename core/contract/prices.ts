@@ -16,7 +16,7 @@ export const priceInput = z.object({
 });
 export type PriceInput = z.output<typeof priceInput>;
 
-export const priceEntry = z.object({
+const priceEntry = z.object({
   id,
   ingredient_id: id,
   price: figure,

@@ -14,7 +14,7 @@ export const passkey = z.object({
 });
 export type Passkey = z.output<typeof passkey>;
 
-export const deviceSession = passkey.extend({ last_used_at: instant, current: z.boolean() });
+const deviceSession = passkey.extend({ last_used_at: instant, current: z.boolean() });
 export type DeviceSession = z.output<typeof deviceSession>;
 
 const list = { method: 'GET', roles, query: pageQuery } as const;

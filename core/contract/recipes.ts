@@ -30,7 +30,7 @@ export const targetMarginPct = decimalBetween(0, 99);
 
 const WEEK_IN_SECONDS = 7 * 24 * 3600;
 
-export const lineInput = z
+const lineInput = z
   .object({
     ingredient_id: id.nullable().default(null),
     sub_recipe_id: id.nullable().default(null),
@@ -45,7 +45,7 @@ export const lineInput = z
     error: 'Choose one ingredient or one recipe',
   });
 
-export const stepInput = z.object({
+const stepInput = z.object({
   text: text(5000).min(1, 'Describe the step, or remove it'),
   timer_s: wholeNumber(1, WEEK_IN_SECONDS).nullable().default(null),
 });
@@ -117,7 +117,7 @@ export const recipeLine = z.object({
 });
 export type RecipeLine = z.output<typeof recipeLine>;
 
-export const recipeStep = z.object({
+const recipeStep = z.object({
   order: z.number(),
   text: z.string(),
   timer_s: z.number().nullable(),
@@ -128,7 +128,7 @@ export const recipe = recipeRow.extend({ steps: z.array(recipeStep), lines: z.ar
 export type Recipe = z.output<typeof recipe>;
 
 /** A recipe with every sub-recipe and ingredient under it: the contents of a `Book`. */
-export const recipeTree = z.object({ recipes: z.array(recipe), ingredients: z.array(ingredient) });
+const recipeTree = z.object({ recipes: z.array(recipe), ingredients: z.array(ingredient) });
 export type RecipeTree = z.output<typeof recipeTree>;
 
 const one = { path: '/recipes/:id', params: idParams, roles } as const;

@@ -13,7 +13,7 @@ export const settingsInput = z.object({
 export type SettingsInput = z.output<typeof settingsInput>;
 
 /** Until `vat_chosen`, the first menu price asks for the rate and basis. */
-export const costingSettings = settingsInput.extend({ vat_chosen: z.boolean() });
+const costingSettings = settingsInput.extend({ vat_chosen: z.boolean() });
 export type CostingSettings = z.output<typeof costingSettings>;
 
 export const FIRST_SETTINGS: CostingSettings = {

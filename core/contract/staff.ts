@@ -17,7 +17,7 @@ export const memberInput = z.object({
 });
 export type MemberInput = z.output<typeof memberInput>;
 
-export const staffMember = member.extend({
+const staffMember = member.extend({
   /** Null once they have joined. An invite is `queued` until the mail server has taken it. */
   invite: z.enum(['queued', 'sent', 'expired']).nullable(),
   invite_expires_at: instant.nullable(),

@@ -30,7 +30,7 @@ export const supplierProductInput = z.object({
 });
 export type SupplierProductInput = z.output<typeof supplierProductInput>;
 
-export const supplierProduct = z.object({
+const supplierProduct = z.object({
   id,
   supplier_id: id,
   ingredient_id: id,

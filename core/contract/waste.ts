@@ -16,7 +16,11 @@ export const wasteDetails = z
   })
   .superRefine(({ qty, unit }, context) => {
     if (context.issues.length > 0 || exact(qty).lte(MOST_WASTE[unit])) return;
-    context.addIssue({ code: 'custom', path: ['qty'], message: `Enter at most ${MOST_WASTE[unit]}` });
+    context.addIssue({
+      code: 'custom',
+      path: ['qty'],
+      message: `Enter at most ${MOST_WASTE[unit]}`,
+    });
   });
 export type WasteDetails = z.output<typeof wasteDetails>;
 
@@ -35,7 +39,7 @@ const wasteInput = wasteDetails
   });
 export type WasteInput = z.output<typeof wasteInput>;
 
-export const wasteEntry = z.object({
+const wasteEntry = z.object({
   id,
   location_id: id,
   ingredient_id: id.nullable(),
@@ -73,7 +77,7 @@ export const wasteCalls = {
     status: 201,
   },
   deleteWaste: {
-    summary: "Take back a mistaken entry. A cook can take back only their own",
+    summary: 'Take back a mistaken entry. A cook can take back only their own',
     method: 'DELETE',
     path: '/waste/:id',
     roles,

@@ -23,8 +23,6 @@ export interface DocumentText {
   sections: Section[];
 }
 
-export type DocumentKind = 'invoice' | 'pricelist';
-
 export function rowText(cells: readonly string[]): string {
   return cells.filter(Boolean).join(' ');
 }

@@ -1,3 +1,6 @@
+export const DOCUMENT_KINDS = ['invoice', 'pricelist'] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
 /**
  * What a column of a supplier's table holds. `price` buys the whole pack, or the order unit;
  * `item_price` buys one item out of it. `weight` is what was weighed out and charged.

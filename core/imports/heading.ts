@@ -1,8 +1,7 @@
 import { groupBy } from '../collections';
 import { Refusal } from '../contract/errors';
 import type { Supplier } from '../contract/suppliers';
-import type { Reading, ReadLine } from '../documents/reading';
-import type { ImportKind } from './line';
+import type { DocumentKind, Reading, ReadLine } from '../documents/reading';
 import { productWords, wordsOf } from './wording';
 
 /** The `error_code` of an import that waits for a person to say what its columns hold. */
@@ -24,7 +23,7 @@ export function faultOf(reading: Reading, currency: string): Refusal | null {
 }
 
 /** The document's date: today if it shows none, and null while it can mean two days. */
-export function settleDate(dates: string[], kind: ImportKind, today: string): string | null {
+export function settleDate(dates: string[], kind: DocumentKind, today: string): string | null {
   if (dates.length <= 1) return dates[0] ?? today;
   // A list may look ahead, but no invoice has come from the future.
   return onlyOne(kind === 'invoice' ? dates.filter((date) => date <= today) : dates);
@@ -108,7 +107,7 @@ export function supplierByCodes(
 const LIKE_A_NAME = /^\p{L}[^\d:@]{2,79}$/u;
 
 /** The name at the top of an invoice. Above a price list stands anything at all. */
-export function senderIn(letterhead: readonly string[], kind: ImportKind): string | null {
+export function senderIn(letterhead: readonly string[], kind: DocumentKind): string | null {
   if (kind !== 'invoice') return null;
   return letterhead.slice(0, 2).find((line) => LIKE_A_NAME.test(line)) ?? null;
 }

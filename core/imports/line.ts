@@ -1,15 +1,12 @@
 import type { Ingredient } from '../contract/ingredients';
 import type { SupplierProduct } from '../contract/suppliers';
-import { DOUBTS, EXCLUSIONS, type ReadLine } from '../documents/reading';
-
-export const IMPORT_KINDS = ['invoice', 'pricelist'] as const;
-export type ImportKind = (typeof IMPORT_KINDS)[number];
+import { DOUBTS, EXCLUSIONS, type DocumentKind, type ReadLine } from '../documents/reading';
 
 export const DECISIONS = ['pending', 'accept', 'skip', 'new'] as const;
 export type Decision = (typeof DECISIONS)[number];
 
 /** What a line must be given before it can set a price, whoever wants it to. */
-export const GAPS = ['no_match', 'unknown_pack', 'no_conversion', 'unknown_vat'] as const;
+const GAPS = ['no_match', 'unknown_pack', 'no_conversion', 'unknown_vat'] as const;
 export type Gap = (typeof GAPS)[number];
 
 /** Why a line is not accepted by itself. */
@@ -68,7 +65,7 @@ export interface KnownProduct extends Omit<SupplierProduct, 'base_per_pack'> {
 
 /** What the rules need to know besides the lines. */
 export interface Facts {
-  kind: ImportKind;
+  kind: DocumentKind;
   supplierId: string | null;
   ingredients: ReadonlyMap<string | null, Ingredient>;
   products: ReadonlyMap<string | null, KnownProduct>;

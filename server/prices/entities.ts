@@ -25,15 +25,3 @@ export const PriceEntries = table<PriceRecord>('price_entries', {
   created_by: column.uuid,
   created_at: column.instant,
 });
-
-export interface CurrentPriceRecord {
-  ingredient_id: string;
-  org_id: string;
-  entry_id: string;
-}
-
-export const CurrentPrices = table<CurrentPriceRecord>('current_prices', {
-  ingredient_id: column.key,
-  org_id: column.uuid,
-  entry_id: column.uuid,
-});

@@ -4,8 +4,9 @@ import { databaseFileStore } from '@brunoise/server/media/fileStore';
 import { pino } from 'pino';
 import { describe, expect, test, vi } from 'vitest';
 import { setPrice } from '../support/book';
+import { refused } from '../support/doors';
 import { createImportKitchen } from '../support/importKitchen';
-import { importFile, invoice, linesOf, priceList, stock, untilRead } from '../support/imports';
+import { invoice, linesOf, priceList, stock, untilRead } from '../support/imports';
 import { createKitchen } from '../support/kitchen';
 import { useTestServer } from '../support/server';
 
@@ -19,7 +20,6 @@ const server = useTestServer({ files, log: pino({ level: 'silent' }) });
 
 const open = (...ingredients) => createImportKitchen(server, ingredients);
 const verdicts = (lines) => lines.map((line) => [line.decision, ...line.reasons].join(' '));
-const refused = (call, status) => expect(call).rejects.toMatchObject({ status });
 const asInvoice = { kind: 'invoice' };
 const LETTERHEAD = ['Valley Dairy Ltd', 'Invoice 2024-117', 'Date: 2024-03-14'];
 

@@ -2,10 +2,10 @@ import { fold } from '../../text';
 import { unitFromWord } from '../../units/quantity';
 import { isBareNumber, isMoney, splitFigure } from '../figures/amounts';
 import { findPricedMeasure, readBasis } from '../packs/basis';
-import type { DocumentKind, Section } from '../documentText';
+import type { Section } from '../documentText';
 import { headingOf, type Heading } from './headings';
 import { choosePrices, isCasePrice, isItemPrice, isUnitPrice } from './prices';
-import type { ColumnChoice, ColumnRole, Reading } from '../reading';
+import type { ColumnChoice, ColumnRole, DocumentKind, Reading } from '../reading';
 
 export interface Column {
   header: string;

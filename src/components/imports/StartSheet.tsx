@@ -1,4 +1,4 @@
-import { IMPORT_KINDS, type ImportKind } from '@brunoise/core/imports/line';
+import { DOCUMENT_KINDS, type DocumentKind } from '@brunoise/core/documents/reading';
 import { LIMITS } from '@brunoise/core/limits';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -67,7 +67,7 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
   const online = useOnline();
   const { start, sent } = useStartImport();
   const [files, setFiles] = useState<LocalFile[]>([]);
-  const [chosenKind, setKind] = useState<ImportKind>();
+  const [chosenKind, setKind] = useState<DocumentKind>();
   const [supplierId, setSupplierId] = useState<string | null>(null);
   const [above, setAbove] = useState<'photos' | 'discard' | null>(null);
   const kind = chosenKind ?? (files.every(isPaper) ? 'invoice' : 'pricelist');
@@ -109,7 +109,7 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
       <ChoiceField
         label={t('imports.start.kind')}
         hint={t(`imports.start.kindHints.${kind}`)}
-        choices={IMPORT_KINDS.map((value) => ({ value, label: t(`imports.kinds.${value}`) }))}
+        choices={DOCUMENT_KINDS.map((value) => ({ value, label: t(`imports.kinds.${value}`) }))}
         value={kind}
         onChange={setKind}
       />
