@@ -23,9 +23,13 @@ export function pageOf<S extends z.ZodType>(
   return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
 }
 
-/** Follows the cursor to the end of a list. */
-export async function allPages<T>(fetchPage: (cursor?: string) => Promise<Page<T>>): Promise<T[]> {
+/** Follows the cursor to the end of a list. `onHead` is given the first page if more is to come. */
+export async function allPages<T>(
+  fetchPage: (cursor?: string) => Promise<Page<T>>,
+  onHead?: (items: T[]) => void,
+): Promise<T[]> {
   let page = await fetchPage();
+  if (page.next_cursor) onHead?.(page.items);
   const items = [...page.items];
   while (page.next_cursor) {
     page = await fetchPage(page.next_cursor);

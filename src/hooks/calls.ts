@@ -24,6 +24,11 @@ export interface ReadOptions<T> extends Omit<UseQueryOptions<T>, 'queryKey' | 'q
   once?: boolean;
 }
 
+interface ListOptions<T> extends ReadOptions<T[]> {
+  /** Is given the first page of a long list, while the rest is on its way. */
+  onHead?(items: T[]): void;
+}
+
 export type Save<Name extends CallName> = UseMutationResult<
   CallReply<Name>,
   Error,
@@ -69,12 +74,12 @@ export function useCall<Name extends CallName>(
 export function useList<Name extends ListName>(
   name: Name,
   input: CallInput<Name>,
-  options: ReadOptions<Item<Name>[]> = {},
+  { onHead, ...options }: ListOptions<Item<Name>> = {},
 ): UseQueryResult<Item<Name>[]> {
   const list = useServices().backend[name] as (input: object) => Promise<Page<Item<Name>>>;
   const { query } = input as { query: object };
   const readAll = (): Promise<Item<Name>[]> =>
-    allPages((cursor) => list({ ...input, query: { ...query, cursor } }));
+    allPages((cursor) => list({ ...input, query: { ...query, cursor } }), onHead);
   return useRead(keyOf(name, input), readAll, options);
 }
 

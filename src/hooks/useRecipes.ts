@@ -17,8 +17,11 @@ import {
 } from './calls';
 import { useServices } from './useServices';
 
-export function useRecipes(archived = false): UseQueryResult<RecipeRow[]> {
-  return useList('listRecipes', { query: { archived } }, { select: sortByName });
+export function useRecipes(
+  archived = false,
+  onHead?: (recipes: RecipeRow[]) => void,
+): UseQueryResult<RecipeRow[]> {
+  return useList('listRecipes', { query: { archived } }, { select: sortByName, onHead });
 }
 
 export function useRecipe(id: string, options?: ReadOptions<Recipe>): UseQueryResult<Recipe> {

@@ -54,6 +54,8 @@ export function SortButton({ order, onChange }: SortProps): ReactNode {
 
 interface Props {
   recipes: RecipeRow[];
+  /** More are on their way. */
+  partial: boolean;
   filter: RecipeFilter;
   order: RecipeOrder;
   query: string;
@@ -61,6 +63,7 @@ interface Props {
 
 export const RecipeList = memo(function RecipeList({
   recipes,
+  partial,
   filter,
   order,
   query,
@@ -93,7 +96,9 @@ export const RecipeList = memo(function RecipeList({
         <Inline justify="space-between" style={styles.legend}>
           <Text kind="caption" tone="muted">
             {details(
-              t('recipes.list.count', { count, number: format.number(String(count)) }),
+              partial
+                ? t('common.loading')
+                : t('recipes.list.count', { count, number: format.number(String(count)) }),
               order !== 'name' && t(`recipes.list.directions.${order}`),
             )}
           </Text>

@@ -1,4 +1,6 @@
+import type { RecipeRow } from '@brunoise/core/contract/recipes';
 import type { RecipeOrder } from '@brunoise/core/recipes/order';
+import { sortByName } from '@brunoise/core/text';
 import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +11,7 @@ import { Column, Inline } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { SearchField } from '@/components/ui/SearchField';
 import { TextTabs } from '@/components/ui/TextTabs';
+import { usePantryAhead } from '@/hooks/usePantryContents';
 import { useRecipes } from '@/hooks/useRecipes';
 import { AddRecipeSheet } from './AddRecipeSheet';
 import { RecipeList, SortButton, type RecipeFilter } from './RecipeList';
@@ -20,7 +23,14 @@ export function RecipesScreen(): ReactNode {
   const [filter, setFilter] = useState<RecipeFilter>('all');
   const [order, setOrder] = useState<RecipeOrder>('name');
   const [adding, setAdding] = useState(false);
-  const recipes = useRecipes(filter === 'archived');
+  const [head, setHead] = useState<RecipeRow[]>();
+  const archived = filter === 'archived';
+  const { data, error, isPaused, refetch } = useRecipes(archived, (first) => {
+    if (!archived) setHead(sortByName(first));
+  });
+  // A large book's first page can stand in for its top, but not for a search or another order.
+  const recipes = data ?? (filter === 'all' && order === 'name' && !query ? head : undefined);
+  usePantryAhead(data !== undefined);
   return (
     <Screen
       tab
@@ -53,8 +63,10 @@ export function RecipesScreen(): ReactNode {
           onChange={setFilter}
         />
       </Column>
-      <Loaded query={recipes}>
-        {(list) => <RecipeList recipes={list} filter={filter} order={order} query={query} />}
+      <Loaded query={{ data: recipes, error, isPaused, refetch }}>
+        {(list) => (
+          <RecipeList recipes={list} partial={!data} filter={filter} order={order} query={query} />
+        )}
       </Loaded>
       {adding && <AddRecipeSheet onClose={() => setAdding(false)} />}
     </Screen>
