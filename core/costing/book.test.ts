@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { atOnce } from '../../test/support/steps';
-import { exact, sum, toDecimal, toRatio } from '../numbers/exact';
+import { exact, toDecimal, toRatio } from '../numbers/exact';
+import { sum } from '../numbers/terms';
 import { conversion, convertibleUnits } from '../units/convert';
 import { Book } from './book';
 import { earningsOf } from './earnings';

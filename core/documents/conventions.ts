@@ -1,4 +1,5 @@
-import { isZero, sum, type Exact } from '../numbers/exact';
+import { isZero, type Exact } from '../numbers/exact';
+import { sum } from '../numbers/terms';
 import { detectDecimalMark, type DecimalMark } from '../numbers/typed';
 import { readAmount, splitFigure } from './figures/amounts';
 import { findPricedMeasure } from './packs/basis';

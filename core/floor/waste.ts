@@ -1,24 +1,36 @@
 import type { FloorItem } from '../contract/cooking';
 import type { RecipeType } from '../contract/recipes';
 import type { Book } from '../costing/book';
-import { exact, sum, type Exact } from '../numbers/exact';
+import { exact, type Exact } from '../numbers/exact';
+import { sum } from '../numbers/terms';
 import { conversion, type Measures, type RecipeMeasures } from '../units/convert';
 import { STANDARD_UNITS, type BaseUnit } from '../units/standard';
 
 export const WASTE_UNITS = ['g', 'ml', 'piece', 'portion'] as const;
 export type WasteUnit = (typeof WASTE_UNITS)[number];
 
-export const WASTE_REASONS = ['spoiled', 'overproduction', 'prep_error', 'returned', 'other'] as const;
+export const WASTE_REASONS = [
+  'spoiled',
+  'overproduction',
+  'prep_error',
+  'returned',
+  'other',
+] as const;
 
-export const MOST_WASTE: Record<WasteUnit, number> = { g: 100_000, ml: 100_000, piece: 1000, portion: 1000 };
+export const MOST_WASTE: Record<WasteUnit, number> = {
+  g: 100_000,
+  ml: 100_000,
+  piece: 1000,
+  portion: 1000,
+};
 
 /** How many of the things last thrown away are offered for a single tap. */
 export const RECENT_ITEMS = 6;
 
 /** An ingredient or a recipe. */
 export type Wastable = { id: string; name: string } & (
-  | (Measures & { base_unit: BaseUnit })
-  | (RecipeMeasures & { type: RecipeType }));
+  (Measures & { base_unit: BaseUnit }) | (RecipeMeasures & { type: RecipeType })
+);
 
 /** Moves a unit to the front, if it is among them. */
 export function preferring(first: string | undefined, units: readonly WasteUnit[]): WasteUnit[] {
@@ -27,7 +39,8 @@ export function preferring(first: string | undefined, units: readonly WasteUnit[
 
 /** The units that convert, the likeliest first. */
 function wasteUnits(item: Wastable): WasteUnit[] {
-  const convertingTo = (to: string): WasteUnit[] => WASTE_UNITS.filter((unit) => conversion(unit, to, item));
+  const convertingTo = (to: string): WasteUnit[] =>
+    WASTE_UNITS.filter((unit) => conversion(unit, to, item));
   if ('base_unit' in item) return preferring(item.base_unit, convertingTo(item.base_unit));
   const likeliest = item.type === 'dish' ? 'portion' : STANDARD_UNITS.get(item.yield_unit)?.base;
   return preferring(likeliest, convertingTo('batch'));

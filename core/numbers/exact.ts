@@ -18,25 +18,6 @@ export function isZero(value: Exact): boolean {
   return value.n === 0n;
 }
 
-function commonFactor(a: bigint, b: bigint): bigint {
-  while (b > 0n) [a, b] = [b, a % b];
-  return a;
-}
-
-/** Adds over a common denominator and reduces once, since reducing is most of an addition's work. */
-export function sum(values: readonly Exact[], check?: (denominator: bigint) => void): Exact {
-  if (values.length < 2) return values[0] ?? ZERO;
-  let [top, bottom] = [0n, 1n];
-  for (const { s, n, d } of values) {
-    const shared = commonFactor(bottom, d);
-    const widen = d / shared;
-    top = top * widen + s * n * (bottom / shared);
-    bottom *= widen;
-    check?.(bottom);
-  }
-  return new Fraction(top, bottom);
-}
-
 /** The lossless form in which an exact value is stored and sent. */
 export function toRatio(value: Exact): string {
   return value.toFraction();

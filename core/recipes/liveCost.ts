@@ -4,7 +4,7 @@ import { measuresInput } from '../contract/measures';
 import { targetMarginPct, vatPct } from '../contract/recipes';
 import type { Cost } from '../costing/book';
 import type { MenuTerms } from '../costing/menuTerms';
-import { sum } from '../numbers/exact';
+import { sum } from '../numbers/terms';
 import type { RecipeMeasures } from '../units/convert';
 import { outputOf, type DraftTerms, type RecipeDraft } from './draft';
 import { lineState, type DraftLine } from './draftLine';

@@ -1,4 +1,5 @@
-import { exact, sum } from '@brunoise/core/numbers/exact';
+import { exact } from '@brunoise/core/numbers/exact';
+import { sum } from '@brunoise/core/numbers/terms';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {

@@ -1,5 +1,6 @@
 import type { Cause } from '@brunoise/core/contract/margins';
-import { exact, sum } from '@brunoise/core/numbers/exact';
+import { exact } from '@brunoise/core/numbers/exact';
+import { sum } from '@brunoise/core/numbers/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { costWords } from '@/components/recipes/wording';
