@@ -14,7 +14,7 @@ const EFFORT = Number(process.env.TEST_EFFORT ?? 1);
 
 const server = useTestServer();
 const calls = Object.entries(contract);
-let kitchen, values;
+let kitchen, values, particular;
 
 beforeEach(async () => {
   if (!kitchen) {
@@ -23,6 +23,12 @@ beforeEach(async () => {
     const { Butter, Dough, location, cook } = await createBakery(server);
     const records = [terrace, invited, product, waste, Butter, Dough, location, cook.member];
     const own = [idOf('Butter'), idOf('Steak frites'), priceList.key, waste.photo_key];
+    const { manager } = kitchen;
+    const steak = await manager.getRecipe({ params: { id: idOf('Steak frites') } });
+    particular = {
+      updateRecipe: { revision: steak.revision },
+      importRecipes: { file_key: await manager.upload(await manager.getRecipeTemplate({})) },
+    };
     values = [...AWKWARD, ...own, ...records.map(({ id }) => id)];
   }
   server.clock.set(kitchen.waste.logged_at);
@@ -41,6 +47,7 @@ function fullInput(name, call) {
       { ingredient_id: kitchen.idOf('Butter'), qty: '50', unit: 'g', note: null },
       { sub_recipe_id: kitchen.idOf('Veal stock'), qty: '1', unit: 'portion', as_bought: false },
     ],
+    ...particular[name],
   };
   for (const field in input.body) input.body[field] = optional[field] ?? input.body[field];
   return input;

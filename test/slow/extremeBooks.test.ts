@@ -3,6 +3,7 @@ import { contract } from '@brunoise/core/contract/index';
 import { ingredientInput } from '@brunoise/core/contract/ingredients';
 import { createIngredients } from '@brunoise/server/ingredients/save';
 import { expect, test } from 'vitest';
+import { sendRaw } from '../support/badInput';
 import { changeIngredient, changeRecipe, dish, ingredient, setPrice } from '../support/book';
 import { jobsDone, useProduction } from '../support/faults';
 import { wasteOf } from '../support/floor';
@@ -48,9 +49,11 @@ test('50 levels of 500 lines, all with 12 places, are costed and can be read in 
   await jobsDone(server);
   expect(Number((await manager.logWaste(waste)).cost)).toBeGreaterThan(0);
 
-  for (const [name, { method, path }] of Object.entries(contract)) {
-    const params = { recipes: top, ingredients: spices[1] }[path.split('/')[1]];
-    if (method === 'GET' && params) await manager[name]({ params });
+  for (const call of Object.values(contract)) {
+    const params = { recipes: top, ingredients: spices[1] }[call.path.split('/')[1]];
+    if (call.method !== 'GET' || !params) continue;
+    const { status } = await sendRaw({ url: server.url, token: manager.token }, call, { params });
+    expect(status, call.path).toBe(200);
   }
 });
 
