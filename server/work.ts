@@ -14,6 +14,8 @@ export interface Work {
   services: Services;
 }
 
+export type WorkByMember = Work & { member: Member };
+
 /** Runs as a member, or without one as a job, which sees the whole organization. */
 export function runWork<T>(
   services: Services,
@@ -23,4 +25,11 @@ export function runWork<T>(
   return services.database.transaction(scope, (db) =>
     task({ ...scope, db, now: services.now(), services }),
   );
+}
+
+export type Transact = <T>(effect: Effect, task: (work: Work) => Promise<T>) => Promise<T>;
+
+/** Opens transactions for an organization as a whole, with no member. */
+export function transactionsFor(services: Services, orgId: string): Transact {
+  return (effect, task) => runWork(services, { orgId, member: null, effect }, task);
 }

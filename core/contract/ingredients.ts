@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CHEFS_AND_MANAGERS as roles } from '../roles';
 import { conversion, undefinedUnit } from '../units/convert';
-import { BASE_UNITS, STANDARD_UNITS } from '../units/standard';
+import { BASE_UNITS, STANDARD_UNITS, type BaseUnit } from '../units/standard';
 import type { Calls } from './call';
 import {
   day,
@@ -44,6 +44,18 @@ export const ingredientInput = z
     });
   });
 export type IngredientInput = z.output<typeof ingredientInput>;
+
+/** One with no trim and no conversions. */
+export function plainIngredient(name: string, base_unit: BaseUnit): IngredientInput {
+  return {
+    name,
+    base_unit,
+    yield_pct: '100',
+    grams_per_piece: null,
+    grams_per_ml: null,
+    custom_units: [],
+  };
+}
 
 export const ingredient = z.object({
   id,

@@ -1,4 +1,5 @@
 import { exact, HUNDRED, isZero, type Exact } from '../numbers/exact';
+import { plusPct } from '../numbers/percent';
 import { fromRatio } from '../numbers/terms';
 import { conversion, type RecipeMeasures } from '../units/convert';
 import { BASE_UNITS, STANDARD_UNITS, type BaseUnit } from '../units/standard';
@@ -33,16 +34,11 @@ export interface Earnings {
   margin: Margin | null;
 }
 
-/** What a price without VAT is multiplied by to include it. */
-export function vatFactor(vatPct: string): Exact {
-  return HUNDRED.add(vatPct).div(HUNDRED);
-}
-
 /** Null for a price of 0 or none. */
 export function priceExVat(menu: MenuPrice): Exact | null {
   const price = exact(menu.selling_price ?? 0);
   if (isZero(price)) return null;
-  return menu.price_includes_vat ? price.div(vatFactor(menu.vat_pct)) : price;
+  return menu.price_includes_vat ? price.div(plusPct(menu.vat_pct)) : price;
 }
 
 /** What one portion costs and earns, given the cost of a batch. */
@@ -57,7 +53,7 @@ export function earningsOf(recipe: PricedRecipe, { total, complete }: Cost): Ear
     complete,
     margin: {
       priceExVat: price,
-      priceIncVat: price.mul(vatFactor(recipe.vat_pct)),
+      priceIncVat: price.mul(plusPct(recipe.vat_pct)),
       pct,
       foodCostPct,
       cash: price.sub(costPerPortion),

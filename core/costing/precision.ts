@@ -1,12 +1,11 @@
 import { Refusal } from '../contract/errors';
 import { LIMITS } from '../limits';
-import type { Exact } from '../numbers/exact';
+import { tenToThe, type Exact } from '../numbers/exact';
 import { gather, reduced, type Term } from '../numbers/terms';
 
 // An exact cost gains the digits of every different pack size and yield under it, and the work of
 // reducing a fraction grows with the square of its digits.
 
-const tenToThe = (power: number): bigint => BigInt('1'.padEnd(power + 1, '0'));
 const LONGEST_STORED = tenToThe(LIMITS.costDigits);
 /** With room to spare, so that a cost that was stored can be worked out again. */
 const LONGEST_WORKED = tenToThe(LIMITS.costDigits * 1.25);

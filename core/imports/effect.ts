@@ -1,5 +1,6 @@
 import { pricePerBase, type PackPrice } from '../costing/line';
-import { HUNDRED, isZero, toDecimalOrNull } from '../numbers/exact';
+import { toDecimalOrNull } from '../numbers/exact';
+import { changePct } from '../numbers/percent';
 import type { Measures } from '../units/convert';
 import { STANDARD_UNITS, type BaseUnit } from '../units/standard';
 import type { Facts, ReviewLine } from './line';
@@ -63,7 +64,7 @@ export function compare(
   const [from, to] = [old, net].map(
     (pack) => pack && base_unit && pricePerBase(pack, ingredient ?? { base_unit }),
   );
-  const change = from && to && !isZero(from) ? to.sub(from).div(from).mul(HUNDRED) : null;
+  const change = from && to && changePct(from, to);
   return {
     base_unit,
     old_price_per_base: toDecimalOrNull(from),

@@ -1,6 +1,7 @@
 import type { PackPrice } from '../costing/line';
 import type { ReadLine } from '../documents/reading';
-import { exact, HUNDRED, ONE, toDecimal, uncut, type Exact } from '../numbers/exact';
+import { exact, ONE, toDecimal, uncut, type Exact } from '../numbers/exact';
+import { minusPct, plusPct } from '../numbers/percent';
 
 export type PrintedPrice = Pick<
   ReadLine,
@@ -21,9 +22,9 @@ export function netPrice(line: PrintedPrice): PackPrice | null {
   if (!unit_price || !pack_qty || !unit) return null;
   if (!discount_pct && !included_vat_pct) return { price: unit_price, qty: pack_qty, unit };
 
-  const vatFactor = HUNDRED.add(included_vat_pct ?? 0).div(HUNDRED);
+  const vatFactor = plusPct(included_vat_pct ?? '0');
   // Money off is read as a percentage, which may be cut: 1.00 off 3.00 is a third, not 33.33…%.
-  const paidShare = HUNDRED.sub(uncut(discount_pct ?? '0', Infinity)).div(HUNDRED);
+  const paidShare = minusPct(uncut(discount_pct ?? '0', Infinity));
   const price = exact(unit_price).mul(paidShare).div(vatFactor);
   const scale =
     [ONE, vatFactor].find((by) => isDecimal(by.mul(price)) && isDecimal(by.mul(pack_qty))) ??

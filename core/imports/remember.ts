@@ -1,4 +1,4 @@
-import type { IngredientInput } from '../contract/ingredients';
+import { plainIngredient, type IngredientInput } from '../contract/ingredients';
 import type { SupplierProduct } from '../contract/suppliers';
 import { fold } from '../text';
 import { STANDARD_UNITS } from '../units/standard';
@@ -33,12 +33,7 @@ export function withNewIngredients<T extends WholeLine>(
     taken.add(fold(name));
     made.set(known ? id : productKey(line), {
       id,
-      name,
-      base_unit,
-      yield_pct: '100',
-      grams_per_piece: null,
-      grams_per_ml: null,
-      custom_units: [],
+      ...plainIngredient(name, base_unit),
     });
     return id;
   };

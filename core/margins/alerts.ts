@@ -1,5 +1,6 @@
 import type { HurtDish } from '../contract/alerts';
-import { exact, HUNDRED, isZero, toDecimal, type Exact } from '../numbers/exact';
+import { exact, toDecimal, type Exact } from '../numbers/exact';
+import { changePct } from '../numbers/percent';
 import type { CostedRecipe, Reach } from './reach';
 
 const NOTABLE_POINTS = exact(2);
@@ -10,10 +11,6 @@ export interface Rise<P> {
   pct: Exact | null;
   /** No single step reached the threshold. */
   gradual: boolean;
-}
-
-export function changePct(from: Exact, to: Exact): Exact | null {
-  return isZero(from) ? null : to.sub(from).div(from).mul(HUNDRED);
 }
 
 /**

@@ -1,9 +1,10 @@
 import type { Fixes, SupplierFix } from '../contract/margins';
 import type { RecipeRow } from '../contract/recipes';
 import type { Book, Cost } from '../costing/book';
-import { earningsOf, vatFactor, type PricedRecipe } from '../costing/earnings';
+import { earningsOf, type PricedRecipe } from '../costing/earnings';
 import { pricePerBase } from '../costing/line';
-import { exact, HUNDRED, isZero, ONE, toDecimal, ZERO, type Exact } from '../numbers/exact';
+import { exact, isZero, ONE, toDecimal, ZERO, type Exact } from '../numbers/exact';
+import { minusPct, plusPct } from '../numbers/percent';
 import { mapInSteps, type Steps } from '../steps';
 import type { DatedPrice, NamedIngredient } from './history';
 import { standingOf } from './standing';
@@ -16,7 +17,7 @@ export interface Quote extends DatedPrice {
 
 /** The share of the price without VAT that a dish may cost and still meet its target. */
 export function allowedShare({ target_margin_pct }: PricedRecipe): Exact {
-  return HUNDRED.sub(target_margin_pct).div(HUNDRED);
+  return minusPct(target_margin_pct);
 }
 
 /** Halves below 100, and ten times that for each further digit, as menus in kronor or yen have it. */
@@ -30,7 +31,7 @@ function usualStep(price: Exact): Exact {
 export function suggestPrice(recipe: PricedRecipe, cost: Cost, step?: Exact): Exact | null {
   if (!cost.complete) return null;
   const exVat = cost.total.div(recipe.portions).div(allowedShare(recipe));
-  const least = recipe.price_includes_vat ? exVat.mul(vatFactor(recipe.vat_pct)) : exVat;
+  const least = recipe.price_includes_vat ? exVat.mul(plusPct(recipe.vat_pct)) : exVat;
   const size = step ?? usualStep(least);
   // A price of 0 is no price, so even a dish that costs nothing takes one step.
   return size.mul(isZero(least) ? ONE : least.div(size).ceil());

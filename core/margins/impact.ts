@@ -1,8 +1,8 @@
 import type { IngredientUse, PriceLimit } from '../contract/margins';
 import type { BookIngredient } from '../costing/book';
 import { exact, isZero, toDecimal, toDecimalOrNull, type Exact } from '../numbers/exact';
+import { changePct } from '../numbers/percent';
 import { sortByName } from '../text';
-import { changePct } from './alerts';
 import { allowedShare } from './fixes';
 import { isOnMenu, type CostedRecipe, type Reach, type Usage } from './reach';
 import { standingOf } from './standing';

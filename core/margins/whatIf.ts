@@ -2,7 +2,8 @@ import { invalid } from '../contract/errors';
 import type { Outcome, Trial, TriedDish } from '../contract/margins';
 import type { Earnings } from '../costing/earnings';
 import { pricePerBase } from '../costing/line';
-import { HUNDRED, toDecimal, toDecimalOrNull, toRatio, type Exact } from '../numbers/exact';
+import { toDecimal, toDecimalOrNull, toRatio, type Exact } from '../numbers/exact';
+import { plusPct } from '../numbers/percent';
 import { sortByName } from '../text';
 import type { NamedIngredient } from './history';
 import type { CostedRecipe, Reach } from './reach';
@@ -12,7 +13,7 @@ export function triedPrice(ingredient: NamedIngredient, trial: Trial): Exact {
   const { name, base_unit, exact_price_per_base: current } = ingredient;
   if ('change_pct' in trial) {
     if (!current) throw invalid(`${name} has no price yet, so try an amount for it.`);
-    return HUNDRED.add(trial.change_pct).div(HUNDRED).mul(current);
+    return plusPct(trial.change_pct).mul(current);
   }
   const price = pricePerBase(trial, ingredient);
   if (!price)

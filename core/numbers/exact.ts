@@ -29,7 +29,11 @@ function withPoint(value: Exact, digits: bigint, places: number): string {
   return places === 0 ? sign + text : `${sign}${text.slice(0, -places)}.${text.slice(-places)}`;
 }
 
-const DECIMAL_SCALE = BigInt('1'.padEnd(DECIMAL_PLACES + 1, '0'));
+export function tenToThe(power: number): bigint {
+  return BigInt('1'.padEnd(power + 1, '0'));
+}
+
+const DECIMAL_SCALE = tenToThe(DECIMAL_PLACES);
 
 /** Cut after 12 places. Rounding the result for display gives what rounding the fraction gives. */
 export function toDecimal(value: Exact): string {
@@ -54,6 +58,6 @@ export function toDecimalOrNull(value: Exact | null | undefined): string | null 
 
 /** Rounded half up (away from zero), with exactly this many places. For display only. */
 export function toRounded(value: Exact, places: number): string {
-  const scale = BigInt('1'.padEnd(places + 1, '0'));
+  const scale = tenToThe(places);
   return withPoint(value, (2n * value.n * scale + value.d) / (2n * value.d), places);
 }

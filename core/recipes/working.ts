@@ -1,7 +1,7 @@
 import type { Book } from '../costing/book';
 import type { Line } from '../costing/line';
 import { readable } from '../floor/scaling';
-import { HUNDRED, isZero, toRatio, type Exact } from '../numbers/exact';
+import { HUNDRED, toRatio, type Exact } from '../numbers/exact';
 import { conversion } from '../units/convert';
 import { STANDARD_UNITS, TRADE_UNITS } from '../units/standard';
 
@@ -43,9 +43,4 @@ export function partOf<L extends Line>(line: L, batches: Exact): L {
   if (batches.equals(1)) return line;
   const { qty, unit } = readable(batches.mul(line.qty), line.unit);
   return { ...line, qty: toRatio(qty), unit };
-}
-
-/** A cost as a percentage of a total. Null where the total is 0. */
-export function shareOf(cost: Exact, total: Exact): Exact | null {
-  return isZero(total) ? null : cost.mul(HUNDRED).div(total);
 }

@@ -7,7 +7,7 @@ import { createMiseItem } from '@brunoise/server/floor/mise/plan';
 import { tickMiseItem } from '@brunoise/server/floor/mise/ticks';
 import { freezeCost } from '@brunoise/server/floor/waste/cost';
 import { logWaste } from '@brunoise/server/floor/waste/log';
-import { runWork } from '@brunoise/server/work';
+import { transactionsFor } from '@brunoise/server/work';
 import type { DemoKitchen } from './kitchen';
 import type { ResolvedBook } from './namedBook';
 
@@ -55,10 +55,16 @@ const TODAY: Shift = {
   ],
 };
 
-async function seedShift(kitchen: DemoKitchen, book: ResolvedBook, date: string, shift: Shift): Promise<void> {
+async function seedShift(
+  kitchen: DemoKitchen,
+  book: ResolvedBook,
+  date: string,
+  shift: Shift,
+): Promise<void> {
   const { location, members, services } = kitchen;
   const now = kitchen.daysAgo(0);
-  const recipeId = (name: string): string | null => book.recipes.find((recipe) => recipe.name === name)?.id ?? null;
+  const recipeId = (name: string): string | null =>
+    book.recipes.find((recipe) => recipe.name === name)?.id ?? null;
 
   // Work is spread over the later half of what has passed of the day, so none lies in the future.
   const { start, end } = dayBounds(location, date);
@@ -94,10 +100,8 @@ async function seedShift(kitchen: DemoKitchen, book: ResolvedBook, date: string,
   });
 
   // No worker may be running yet.
-  const job = { orgId: members.cook.org_id, member: null };
-  for (const { id } of entries) {
-    await freezeCost({ transaction: (effect, task) => runWork(services, { ...job, effect }, task) }, { id });
-  }
+  const transaction = transactionsFor(services, members.cook.org_id);
+  for (const { id } of entries) await freezeCost({ transaction }, { id });
 }
 
 export async function seedFloor(kitchen: DemoKitchen, book: ResolvedBook): Promise<void> {

@@ -16,12 +16,11 @@ import { dayOf, dayStart } from '../days/locationDay';
 import { createTimetable } from '../days/timetable';
 import { takeLock } from '../db/sql';
 import { attachPhoto } from '../media/service';
-import type { Work } from '../work';
+import type { Work, WorkByMember } from '../work';
 import { HaccpRecords, type StoredRecord, type TaskVersion } from './entities';
 import { findVersions } from './tasks';
 
 export type SignedRecord = StoredRecord & HaccpRecord;
-type Signing = Work & { member: Member };
 
 /** A phone whose clock is a little fast begins the day before the server does. */
 const CLOCK_SLACK_MS = 10 * MINUTE_MS;
@@ -88,7 +87,7 @@ async function findCheck(work: Work, input: SignOffInput): Promise<Occurrence<Ta
   return check;
 }
 
-async function addRecord(work: Signing, input: SignOffInput): Promise<SignedRecord> {
+async function addRecord(work: WorkByMember, input: SignOffInput): Promise<SignedRecord> {
   const { version, date, missed_at } = await findCheck(work, input);
   validate(signOffRules(version), input);
   if (input.photo_key)
@@ -121,7 +120,7 @@ function isReplay(record: SignedRecord, input: SignOffInput, member: Member): bo
 }
 
 export async function signOff(
-  work: Signing,
+  work: WorkByMember,
   input: SignOffInput,
 ): Promise<HaccpRecord & { status: CheckStatus }> {
   // A replay can arrive while the first is still being stored.

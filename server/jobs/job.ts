@@ -1,6 +1,5 @@
-import type { Effect } from '@brunoise/core/contract/call';
 import type { Services } from '../services';
-import type { Work } from '../work';
+import type { Transact, Work } from '../work';
 
 export interface JobRun {
   services: Services;
@@ -10,7 +9,7 @@ export interface JobRun {
   /** Aborts when the server is shutting down. */
   signal: AbortSignal;
   /** A transaction scoped to the job's organization. Slow work belongs outside it. */
-  transaction<T>(effect: Effect, task: (work: Work) => Promise<T>): Promise<T>;
+  transaction: Transact;
 }
 
 /** A job that throws is tried again, ever later. It may run twice, so a second run must be harmless. */

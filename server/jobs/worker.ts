@@ -3,7 +3,7 @@ import { distinct } from '@brunoise/core/collections';
 import { run, type Task, type Worker, type WorkerEvents } from 'graphile-worker';
 import { isOutage } from '../db/outage';
 import type { Services } from '../services';
-import { runWork } from '../work';
+import { transactionsFor } from '../work';
 import { startHeartbeat } from './heartbeat';
 import type { Job } from './job';
 import { queueLogger } from './logger';
@@ -19,7 +19,7 @@ function toTask(services: Services, job: Job<unknown>): Task {
         orgId,
         attempt: helpers.job.attempts,
         signal: helpers.abortSignal,
-        transaction: (effect, task) => runWork(services, { orgId, member: null, effect }, task),
+        transaction: transactionsFor(services, orgId),
       },
       payload,
     );

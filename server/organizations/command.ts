@@ -4,10 +4,9 @@ import { name } from '@brunoise/core/contract/fields';
 import { emailAddress } from '@brunoise/core/contract/identity';
 import { z } from 'zod';
 import { deliverCode, openEnrolment, queueCode } from '../auth/enrolments';
-import type { JobRun } from '../jobs/job';
 import type { Services } from '../services';
 import { SetupError } from '../settings';
-import { runWork } from '../work';
+import { transactionsFor } from '../work';
 import { foundOrganization, type Founding } from './found';
 import { timeZoneNamed } from './timeZones';
 
@@ -75,8 +74,7 @@ export async function createOrganization(
   founding: Founding,
 ): Promise<{ orgId: string; mailFailure?: string }> {
   const orgId = randomUUID();
-  const transaction: JobRun['transaction'] = (effect, task) =>
-    runWork(services, { orgId, member: null, effect }, task);
+  const transaction = transactionsFor(services, orgId);
   const id = await transaction('write', async (work) => {
     const { member } = await foundOrganization(work, founding);
     return openEnrolment(work, member, 'invite', HEAD_START_MS);

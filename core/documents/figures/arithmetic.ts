@@ -1,4 +1,5 @@
 import { exact, HUNDRED, isZero, ONE, ZERO, type Exact } from '../../numbers/exact';
+import { minusPct } from '../../numbers/percent';
 import type { DecimalMark } from '../../numbers/typed';
 import { readAmount, type Amount } from './amounts';
 import type { Item } from '../rows/items';
@@ -31,7 +32,7 @@ export interface Discount {
 const CENT = exact('0.0101');
 
 export function afterDiscount(amount: Exact, pct: Exact): Exact {
-  return amount.mul(ONE.sub(pct.div(HUNDRED)));
+  return amount.mul(minusPct(pct));
 }
 
 /** Whether two amounts differ by no more than rounding to cents explains. */

@@ -1,4 +1,5 @@
-import { HUNDRED, isZero, ONE, type Exact } from '../../numbers/exact';
+import { isZero, ONE, type Exact } from '../../numbers/exact';
+import { plusPct } from '../../numbers/percent';
 import { isBareNumber, readAmount, type Amount } from './amounts';
 import { explainTotal, type Charged, type Discount, type Proof, type Sum } from './arithmetic';
 import type { Conventions } from '../conventions';
@@ -67,7 +68,7 @@ export function readCharge(
 
   const vat = readAmount(cells.vat, mark)?.value.abs();
   const gross = total.value.abs();
-  const netTotals = vat ? [gross, gross.div(ONE.add(vat.div(HUNDRED))), gross.sub(vat)] : [gross];
+  const netTotals = vat ? [gross, gross.div(plusPct(vat)), gross.sub(vat)] : [gross];
   const multipliers = multipliersOf(
     counts.map((count) => count.div(per)),
     weights,

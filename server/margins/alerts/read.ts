@@ -6,17 +6,14 @@ import type {
   PriceAlert,
 } from '@brunoise/core/contract/alerts';
 import { notFound } from '@brunoise/core/contract/errors';
-import type { Member } from '@brunoise/core/contract/identity';
 import { toDecimal } from '@brunoise/core/numbers/exact';
 import { listPage, type Listing } from '../../db/paging';
 import { oneRow, rows } from '../../db/sql';
 import { findIngredients } from '../../ingredients/read';
 import { mapInSlices } from '../../slices';
-import type { Work } from '../../work';
+import type { WorkByMember } from '../../work';
 import type { AlertRecord } from '../entities';
 import { ALERT_ENTRIES, priceOf, type Entry } from './rises';
-
-export type Reader = Work & { member: Member };
 
 type Stored = AlertRecord & { seq: string; old_entry: Entry; new_entry: Entry };
 
@@ -25,7 +22,7 @@ const DISHES_PER_PAGE = 30_000;
 const LISTED = `price_alerts WHERE org_id = $1
   AND ingredient_id NOT IN (SELECT id FROM ingredients WHERE org_id = $1 AND archived)`;
 
-async function describe(work: Reader, alerts: readonly Stored[]): Promise<PriceAlert[]> {
+async function describe(work: WorkByMember, alerts: readonly Stored[]): Promise<PriceAlert[]> {
   const ingredients = byId(
     await findIngredients(
       work,
@@ -68,7 +65,7 @@ function howManyFit(alerts: readonly Pick<Stored, 'affected_count'>[]): number {
   return Math.max(1, fitting.length);
 }
 
-export async function listAlerts(work: Reader, query: AlertQuery): Promise<AlertPage> {
+export async function listAlerts(work: WorkByMember, query: AlertQuery): Promise<AlertPage> {
   const listing = (columns: string): Listing<Stored> => ({
     sql: `SELECT ${columns} FROM ${LISTED} AND NOT ($3 AND $2 = ANY (seen_by))`,
     params: [work.orgId, work.member.id, query.unseen],
@@ -89,7 +86,7 @@ export async function listAlerts(work: Reader, query: AlertQuery): Promise<Alert
   return { ...page, items, unseen_count };
 }
 
-export async function getAlert(work: Reader, id: string): Promise<PriceAlert> {
+export async function getAlert(work: WorkByMember, id: string): Promise<PriceAlert> {
   const sql = `SELECT *, ${ALERT_ENTRIES} FROM price_alerts WHERE id = $1`;
   const [alert] = await describe(work, await rows<Stored>(work.db, sql, [id]));
   if (!alert) throw notFound('alert');

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { distinct } from '@brunoise/core/collections';
 import type { Ingredient } from '@brunoise/core/contract/ingredients';
-import { atPrice, changePct, hurtBetween } from '@brunoise/core/margins/alerts';
+import { atPrice, hurtBetween } from '@brunoise/core/margins/alerts';
 import { exact, toDecimalOrNull } from '@brunoise/core/numbers/exact';
+import { changePct } from '@brunoise/core/numbers/percent';
 import { Any } from 'typeorm';
 import { openReach } from '../../costing/open';
 import { rows } from '../../db/sql';

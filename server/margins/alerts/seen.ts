@@ -1,6 +1,6 @@
 import { notFound } from '@brunoise/core/contract/errors';
 import { rows } from '../../db/sql';
-import type { Reader } from './read';
+import type { WorkByMember } from '../../work';
 
 interface Mark {
   seen: boolean;
@@ -9,7 +9,7 @@ interface Mark {
 }
 
 export async function markSeen(
-  { db, member }: Reader,
+  { db, member }: WorkByMember,
   id: string,
   { seen, andEarlier }: Mark,
 ): Promise<void> {

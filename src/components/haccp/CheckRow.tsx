@@ -4,6 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueueBadge } from '@/components/queue/QueueBadge';
 import { Badge } from '@/components/ui/Badge';
+import { details } from '@/components/ui/details';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { LiveCheck } from '@/hooks/useChecks';
@@ -38,7 +39,7 @@ export function CheckRow({ check, clock }: { check: LiveCheck; clock: KitchenClo
     <Row
       leading={<Text kind="strong">{clock.time(check.due_at)}</Text>}
       title={check.name}
-      detail={detail.filter(Boolean).join(' · ')}
+      detail={details(...detail)}
       value={shown && words.reading(shown)}
       trailing={
         <>

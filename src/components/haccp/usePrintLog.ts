@@ -1,6 +1,7 @@
 import { groupBy } from '@brunoise/core/collections';
 import type { HaccpRecord, Period } from '@brunoise/core/contract/haccpChecks';
 import { standingRecords, tally } from '@brunoise/core/schedule/status';
+import { details } from '@/components/ui/details';
 import type { Checks, LiveCheck } from '@/hooks/useChecks';
 import { useFormat } from '@/hooks/useFormat';
 import { useIdentity } from '@/hooks/useIdentity';
@@ -36,9 +37,7 @@ function signOff(
     record.corrective_note && `${t('haccp.correctiveNote')}: ${record.corrective_note}`,
     record.note && `${t('haccp.note')}: ${record.note}`,
   ];
-  return html`<div>
-      ${stands ? reading : html`<s>${reading}</s>`} ${marks.filter(Boolean).join(' · ')}
-    </div>
+  return html`<div>${stands ? reading : html`<s>${reading}</s>`} ${details(...marks)}</div>
     ${remarks.map((remark) => remark && html`<div>${remark}</div>`)}
     <div class="muted">${words.provenance(record, check, clock).join(' · ')}</div>`;
 }

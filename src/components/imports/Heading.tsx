@@ -7,6 +7,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { SupplierSheet } from '@/components/suppliers/SupplierSheet';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { details } from '@/components/ui/details';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { useFormat } from '@/hooks/useFormat';
@@ -94,12 +95,10 @@ export function Heading({ document }: { document: ImportDocument }): ReactNode {
         <Row
           icon="storefront-outline"
           title={supplier_name ?? t('imports.heading.noSupplier')}
-          detail={[
+          detail={details(
             documentName(document),
             assumed ? t('imports.heading.assumedDate', { date }) : date,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
           trailing={open && <Icon name="create-outline" />}
           onPress={open ? () => setEditing(true) : undefined}
         />

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { details } from '@/components/ui/details';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -28,7 +29,7 @@ function AsPrinted({ line }: Pick<Props, 'line'>): ReactNode {
   const { unit_price: price, pack_qty: qty, pack_unit: unit } = line;
   const rate = (name: 'discount' | 'withVat', pct: string | null): string | null =>
     pct && Number(pct) !== 0 ? t(`imports.line.${name}`, { percent: format.number(pct) }) : null;
-  const details = [
+  const parts = [
     line.supplier_code,
     price && (qty && unit ? format.pack({ price, qty, unit }) : format.money(price)),
     rate('discount', line.discount_pct),
@@ -44,7 +45,7 @@ function AsPrinted({ line }: Pick<Props, 'line'>): ReactNode {
         {line.description}
       </Text>
       <Text kind="small" tone="muted">
-        {details.filter(Boolean).join(' · ')}
+        {details(...parts)}
       </Text>
     </View>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shell/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { details } from '@/components/ui/details';
 import { EmptyState, NoMatch } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
@@ -23,14 +24,14 @@ function IngredientRow({ ingredient }: { ingredient: Ingredient }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, name, base_unit, yield_pct, current_price, exact_price_per_base: price } = ingredient;
-  const details = [
+  const parts = [
     current_price && format.pack(current_price),
     hasTrim(ingredient) && t('ingredients.usableShare', { share: `${format.number(yield_pct)}%` }),
   ];
   return (
     <Row
       title={name}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={details(...parts)}
       value={price && format.unitPrice(price, base_unit)}
       trailing={
         !price && <Badge tone="pending" icon="alert-circle" label={t('ingredients.noPrice')} />

@@ -1,5 +1,6 @@
 import {
   ingredientInput,
+  plainIngredient,
   type Ingredient,
   type IngredientInput,
 } from '@brunoise/core/contract/ingredients';
@@ -28,12 +29,7 @@ const schema = z.preprocess(
 export function blankIngredient(name = '', base_unit: BaseUnit = 'g'): IngredientValues {
   const new_price = { price: '', qty: '1', unit: TRADE_UNITS[base_unit].unit };
   return {
-    name,
-    base_unit,
-    yield_pct: '100',
-    grams_per_piece: null,
-    grams_per_ml: null,
-    custom_units: [],
+    ...plainIngredient(name, base_unit),
     new_price,
   };
 }

@@ -1,5 +1,6 @@
 import type { Output } from '@brunoise/core/recipes/scale';
 import { isRecipeUnit } from '@brunoise/core/units/standard';
+import { details } from '@/components/ui/details';
 import type { Formats } from '@/hooks/useFormat';
 import { i18n } from '@/locales/i18n';
 
@@ -11,11 +12,6 @@ export function costWords(cost: string, complete: boolean): string {
 /** A formatted margin, as an upper bound while something is unknown: `at most 61.0%`. */
 export function marginWords(margin: string, complete: boolean): string {
   return complete ? margin : i18n.t('recipes.atMost', { margin });
-}
-
-/** The details that apply, on one line. */
-export function details(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** What a batch makes: `1.2 l · 24 portions`. */

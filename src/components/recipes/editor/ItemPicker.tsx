@@ -5,11 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewIngredientSheet } from '@/components/ingredients/NewIngredientSheet';
 import { Button } from '@/components/ui/Button';
+import { details } from '@/components/ui/details';
 import type { IconName } from '@/components/ui/Icon';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { useFormat, type Formats } from '@/hooks/useFormat';
 import { i18n } from '@/locales/i18n';
-import { costWords, details } from '../wording';
+import { costWords } from '../wording';
 import { usePantry } from './context';
 
 /** What tells one item from another in a search: its kind and its price. */

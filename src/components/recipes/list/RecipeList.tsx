@@ -3,6 +3,7 @@ import { inOrder, RECIPE_ORDERS, type RecipeOrder } from '@brunoise/core/recipes
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { details } from '@/components/ui/details';
 import { EmptyState, NoMatch } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Layout';
@@ -14,7 +15,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useDraftPaths } from '@/hooks/useRecipeDrafts';
 import { useSearch } from '@/hooks/useSearch';
 import { space } from '@/theme/tokens';
-import { details } from '../wording';
 import { DraftRows } from './DraftRows';
 import { RecipeListRow } from './RecipeListRow';
 

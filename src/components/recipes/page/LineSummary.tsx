@@ -1,11 +1,12 @@
 import type { RecipeLine } from '@brunoise/core/contract/recipes';
 import type { LineCost } from '@brunoise/core/costing/book';
 import type { Exact } from '@brunoise/core/numbers/exact';
-import { shareOf } from '@brunoise/core/recipes/working';
+import { shareOf } from '@brunoise/core/numbers/percent';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
+import { details } from '@/components/ui/details';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
@@ -13,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme/tokens';
-import { costWords, details } from '../wording';
+import { costWords } from '../wording';
 
 interface Props {
   name: string;
