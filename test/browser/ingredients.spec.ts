@@ -20,6 +20,9 @@ test('a first ingredient is priced as it is bought', async ({ page, kitchen }) =
   await field(page, 'For').fill('25');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
+  // The browser's own Back is held, so there is no new page for it to wait for.
+  void page.goBack().catch(() => {});
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await expect(button(page, /^Flour/)).toContainText('€0.79 / kg');
 });

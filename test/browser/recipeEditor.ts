@@ -1,6 +1,6 @@
 import { button, expect, field } from './fixtures';
 
-export const costBar = (page) => page.getByRole('status').filter({ hasText: 'a portion' });
+export const costBar = (page) => page.getByRole('status').filter({ hasText: /a (portion|batch)/ });
 
 export async function enter(page, label, typed) {
   await field(page, label).fill(typed);

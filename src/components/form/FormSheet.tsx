@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { DiscardSheet } from '@/components/ui/ConfirmSheet';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { BrowserGuard } from './BrowserGuard';
 import { Submit, type SubmitProps } from './Submit';
 
 /** A short form in a sheet. Closing it with something typed asks first. */
@@ -26,6 +27,7 @@ export function FormSheet<Values extends FieldValues, Out>({
       }
     >
       {children}
+      {isDirty && <BrowserGuard onDiscard={onClose} />}
       {leaving && <DiscardSheet onConfirm={onClose} onClose={() => setLeaving(false)} />}
     </Sheet>
   );

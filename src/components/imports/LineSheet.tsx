@@ -1,3 +1,4 @@
+import { invalid } from '@brunoise/core/contract/errors';
 import { lineFields, type ImportLine } from '@brunoise/core/contract/imports';
 import type { Ingredient } from '@brunoise/core/contract/ingredients';
 import { compare } from '@brunoise/core/imports/effect';
@@ -59,8 +60,10 @@ function LineForm({
   const ingredient = ingredients.find(({ id }) => !isNew && id === typed.matched_ingredient_id);
   const printed = figures.safeParse(typed).data;
   const unit = typed.pack_unit;
+  const unsized = ingredient && unit && !conversion(unit, ingredient.base_unit, ingredient);
 
   const save = submit(async (body) => {
+    if (unsized) throw invalid(t('imports.line.sizeFirst'));
     await update.mutateAsync({ params, body });
     onClose();
   });
@@ -134,7 +137,7 @@ function LineForm({
           own={ingredient?.custom_units.map(({ name }) => name)}
         />
       </Inline>
-      {ingredient && unit && !conversion(unit, ingredient.base_unit, ingredient) ? (
+      {unsized ? (
         <AskConversion key={ingredient.id} item={ingredient} unit={unit} />
       ) : (
         printed && (

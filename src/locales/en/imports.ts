@@ -118,6 +118,7 @@ export const imports = {
     asNew: 'Add new',
     made: 'new',
     accept: 'Accept',
+    sizeFirst: 'Answer the question above and press “Save size” first, or choose another unit.',
     action: '{{action}}: {{name}}',
     is: 'This is',
     existing: 'One of ours',

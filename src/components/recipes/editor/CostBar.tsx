@@ -1,4 +1,5 @@
 import { costPerBase, earningsOf } from '@brunoise/core/costing/earnings';
+import { isOneBatch } from '@brunoise/core/recipes/batch';
 import {
   draftCost,
   draftMeasures,
@@ -48,7 +49,7 @@ function LiveCost(): ReactNode {
           {costWords(format.money(earnings.costPerPortion), cost.complete)}
         </Text>
         <Text kind="small" tone="muted">
-          {t('recipes.editor.perPortion')}
+          {t(isOneBatch(draft) ? 'recipes.editor.perBatch' : 'recipes.editor.perPortion')}
         </Text>
       </Inline>
       <Inline>

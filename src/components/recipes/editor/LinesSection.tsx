@@ -22,7 +22,7 @@ import { LineRow } from './LineRow';
 import { Remarks } from './PasteSheet';
 import { ScaleButton } from './ScaleButton';
 
-/** The first line from this one on that has a question. It changes rarely, unlike the lines. */
+/** The next line with a question, going round from this one. It changes rarely, unlike the lines. */
 function useNextQuestion(from: number): number {
   const { subscribe, getValues } = useDraftForm();
   const pantry = usePantry();
@@ -31,8 +31,10 @@ function useNextQuestion(from: number): number {
       (callback) => subscribe({ name: 'lines', formState: { values: true }, callback }),
       [subscribe],
     ),
-    () =>
-      getValues('lines').findIndex((line, at) => at >= from && lineState(line, pantry).question),
+    () => {
+      const asks = getValues('lines').map((line) => Boolean(lineState(line, pantry).question));
+      return asks.indexOf(true, asks.includes(true, from) ? from : 0);
+    },
   );
 }
 

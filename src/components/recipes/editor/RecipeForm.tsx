@@ -126,7 +126,7 @@ export function RecipeForm({ title, path, id, pantry, vatChosen, startFrom }: Pr
           {sheet === 'discard' && (
             <DiscardSheet onConfirm={keeper.startOver} onClose={() => setSheet(null)} />
           )}
-          <LeaveGuard control={form.control} onDiscard={keeper.finish} />
+          <LeaveGuard keepsDraft control={form.control} onDiscard={keeper.finish} />
         </Screen>
       </PantryContext>
     </FormProvider>

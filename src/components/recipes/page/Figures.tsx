@@ -1,6 +1,7 @@
 import type { Recipe } from '@brunoise/core/contract/recipes';
 import type { Cost } from '@brunoise/core/costing/book';
 import { costPerBase, earningsOf, type Margin } from '@brunoise/core/costing/earnings';
+import { isOneBatch } from '@brunoise/core/recipes/batch';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -80,7 +81,7 @@ export function Figures({ recipe, cost }: { recipe: Recipe; cost: Cost }): React
       <Inline wrap justify="space-between" align="flex-start">
         <Stat
           size={size}
-          label={t('recipes.costPerPortion')}
+          label={t(isOneBatch(recipe) ? 'recipes.costPerBatch' : 'recipes.costPerPortion')}
           value={costWords(format.money(costPerPortion), complete)}
           detail={
             recipe.portions > 1
