@@ -1,13 +1,14 @@
 /** Below this, whole numbers divide exactly as floats. */
 const SMALL = 1n << 52n;
+/** Hermes may give the wrong float for a longer number, so the engine is tried first. */
+const FLOATS_UP_TO = Number(3n << 100n) === 3 * 2 ** 100 ? 1n << 1000n : SMALL;
 /** A float's leading bits decide Euclid's steps until the numbers have shrunk by this much. */
 const REACH = 2 ** -26;
 
 /** Floats in the same proportion as `a` and `b`, of which `a` is the larger. */
 function inProportion(a: bigint, b: bigint): [number, number] {
-  const x = Number(a);
-  if (x < Infinity) return [x, Number(b)];
-  const spare = BigInt(a.toString(16).length * 4 - 64);
+  if (a < FLOATS_UP_TO) return [Number(a), Number(b)];
+  const spare = BigInt(a.toString(16).length * 4 - 52);
   return [Number(a >> spare), Number(b >> spare)];
 }
 

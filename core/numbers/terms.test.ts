@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { commonFactor } from './commonFactor';
 import { exact, toRatio, ZERO } from './exact';
 import { fromRatio, sum, times } from './terms';
@@ -22,6 +22,15 @@ test("the common factor is Euclid's, for numbers of any length", () => {
     }),
     { numRuns: 2000 },
   );
+});
+
+test('and also where a long number becomes the wrong float, as on Hermes', async () => {
+  const apply = (convert, _, [value]) =>
+    convert(typeof value === 'bigint' ? BigInt.asIntN(64, value) : value);
+  vi.stubGlobal('Number', new Proxy(Number, { apply })).resetModules();
+  onTestFinished(() => void vi.unstubAllGlobals());
+  const onPhone = await import('./commonFactor');
+  fc.assert(fc.property(whole, whole, (a, b) => onPhone.commonFactor(a, b) === euclid(a, b)));
 });
 
 test('a sum of products is what the library gives, in lowest terms, and is read back the same', () => {
