@@ -25,7 +25,7 @@ export async function createBakery(server) {
   return { ...kitchen, ...book };
 }
 
-export const ledgerOf = (chef, { id }) =>
+const ledgerOf = (chef, { id }) =>
   allPages((cursor) => chef.listPrices({ params: { id }, query: { cursor } }));
 
 /** A price list, ready to apply, that takes butter to 9.50 and flour to 1.25. */

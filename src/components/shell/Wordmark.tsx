@@ -8,7 +8,7 @@ import { colors } from '@/theme/tokens';
 const DIE = { width: 38, height: 38, rx: 9 };
 
 /** Four dice of a brunoise, one just off the knife. `public/mark.svg` is the same drawing. */
-export function Mark({ size }: { size: number }): ReactNode {
+function Mark({ size }: { size: number }): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
       <G stroke={colors.ink} strokeWidth={5} fill={colors.card}>

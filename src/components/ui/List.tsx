@@ -68,7 +68,7 @@ export function List<T extends { id: string }>({
       ListFooterComponentStyle={styles.above}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
-      onCommitLayoutEffect={Platform.select({ web: sortRows })}
+      onCommitLayoutEffect={Platform.OS === 'web' ? sortRows : undefined}
       contentContainerStyle={styles.below}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
