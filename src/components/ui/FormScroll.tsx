@@ -1,13 +1,18 @@
 import { useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
+import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { space } from '@/theme/tokens';
 import { useIsCovered } from './Layer';
 import { ScrollerContext } from './Reorderable';
 
+interface Props extends ScrollViewProps {
+  ref?: AnimatedRef<ScrollView>;
+}
+
 /** A scroll view whose focused field stays in view when the keyboard takes some of its room. */
-export function FormScroll({ children, ...rest }: ScrollViewProps): ReactNode {
-  const scroller = useAnimatedRef<ScrollView>();
+export function FormScroll({ ref, children, ...rest }: Props): ReactNode {
+  const own = useAnimatedRef<ScrollView>();
+  const scroller = ref ?? own;
   const isCovered = useIsCovered();
   const seen = useRef({ top: 0, height: 0 });
 
@@ -21,16 +26,23 @@ export function FormScroll({ children, ...rest }: ScrollViewProps): ReactNode {
       if (y > seen.current.top) scroller.current?.scrollTo({ y });
     });
   };
-  // Android and browsers follow the focus by themselves.
-  const following: ScrollViewProps | undefined = Platform.select({
-    ios: {
-      onScroll: ({ nativeEvent }) => void (seen.current.top = nativeEvent.contentOffset.y),
-      onLayout: ({ nativeEvent }) => resize(nativeEvent.layout.height),
-    },
-  });
 
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...following} {...rest}>
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      {...rest}
+      onScroll={(event) => {
+        seen.current.top = event.nativeEvent.contentOffset.y;
+        rest.onScroll?.(event);
+      }}
+      onLayout={(event) => {
+        // Android and browsers follow the focus by themselves.
+        if (Platform.OS === 'ios') resize(event.nativeEvent.layout.height);
+        rest.onLayout?.(event);
+      }}
+    >
       <ScrollerContext value={scroller}>{children}</ScrollerContext>
     </ScrollView>
   );

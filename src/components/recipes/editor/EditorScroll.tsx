@@ -7,9 +7,9 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
-import { ScrollerContext } from '@/components/ui/Reorderable';
+import { FormScroll } from '@/components/ui/FormScroll';
 import { space } from '@/theme/tokens';
 
 /** The keyboard or a notice may take room just after something was brought into view. */
@@ -59,20 +59,16 @@ export function EditorScroll({ children }: { children: ReactNode }): ReactNode {
     if (last.current && Date.now() - last.current.at < SETTLING_MS) reveal(last.current.view);
   };
   return (
-    <ScrollView
+    <FormScroll
       ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => void (seen.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => resize(nativeEvent.layout.height)}
       style={styles.scroll}
     >
       <View ref={content} collapsable={false} style={styles.content}>
-        <ScrollerContext value={scrollRef}>
-          <RevealContext value={reveal}>{children}</RevealContext>
-        </ScrollerContext>
+        <RevealContext value={reveal}>{children}</RevealContext>
       </View>
-    </ScrollView>
+    </FormScroll>
   );
 }
 
