@@ -6,7 +6,7 @@ import { planImport, type Kitchen } from '@brunoise/core/recipeSheets/plan';
 import { namedIn, readSheet, type Sheet } from '@brunoise/core/recipeSheets/sheet';
 import { readRecipeTableApart } from '../documents/readDocument';
 import { createIngredients } from '../ingredients/save';
-import { readFile } from '../media/service';
+import { attachFile, readFile } from '../media/service';
 import { getSettings } from '../organizations/settings';
 import { recipesAbove, recipesBelow } from '../recipes/graph';
 import { findRecipes } from '../recipes/read';
@@ -25,6 +25,7 @@ async function openSheet(work: Work, key: string): Promise<Sheet> {
   if (contentType.startsWith('image/') || contentType === 'application/pdf') {
     throw invalid('This is a photo or a PDF. Recipes are imported from a CSV or an .xlsx file.');
   }
+  await attachFile(work, key, 'leads');
   // A small workbook can unpack to a hundred megabytes, and would hold up every other request.
   const quick = contentType === 'text/plain' && bytes.length <= QUICK_BYTES;
   return readSheet(await (quick ? readRecipeTable(bytes) : readRecipeTableApart(bytes)));

@@ -245,3 +245,11 @@ test("a cook exports nothing, and nobody imports another organization's file", a
   const file_key = await (await chefWith({})).upload(`${HEADER}\nToast,dish,,1,4,Bread,80,g`);
   await expect(chef.importRecipes({ body: { file_key } })).rejects.toMatchObject({ status: 404 });
 });
+
+test('a chef who becomes a cook can no longer open the sheet that they imported', async () => {
+  const { chef, manager } = await createKitchen(server);
+  const key = await chef.upload(`${HEADER}\nToast,dish,,1,4.50,Bread,80,g`, 'menu.csv');
+  await chef.importRecipes({ body: { file_key: key } });
+  await manager.updateMember({ params: chef.member, body: { role: 'cook' } });
+  await expect(chef.getMedia({ params: { key } })).rejects.toMatchObject({ status: 404 });
+});
