@@ -29,6 +29,23 @@ test('a whole fish is asked about, and not charged as two', async () => {
   expect(backend.tables.recipes.all()[0].lines).toMatchObject([{ unit: 'piece', as_bought: true }]);
 });
 
+test('after the last line, an earlier question opens, and a first menu price waits for its VAT', async () => {
+  const backend = createFakeBackend();
+  await renderApp(backend, '/recipes/new');
+  await type('Name', 'Leek soup');
+  await type('Add a line', '500 g leeks\n1 l milk');
+  await press('Milk');
+  await screen.findByText('What do you pay for Milk?');
+  await type('Price', '1');
+  await press('Save price');
+  await screen.findByText('What do you pay for Leeks?');
+
+  await type('Selling price', '9');
+  await press('Save');
+  await screen.findByText('Choose one');
+  expect(backend.tables.recipes.all()).toEqual([]);
+});
+
 test('a save that is tried again makes no ingredient twice', async () => {
   const backend = createFakeBackend();
   await renderApp(backend, '/recipes/new');

@@ -170,7 +170,7 @@ describe('applying', () => {
     const { id: supplier_id } = await chef.createSupplier({ body: { name: 'Hill Farm' } });
     const list = await read(priceList('H1;Butter;1 kg;11.00'), { supplier_id });
     expect(list.lines).toMatchObject([{ decision: 'accept', outcome: 'offer' }]);
-    await apply(list);
+    expect((await apply(list)).tally).toMatchObject({ applied: 1, in_use: 0 });
     expect(await ledger('Butter')).toMatchObject([{ offer: true, supplier_id }, { current: true }]);
 
     await apply(await read(invoice(['Hill Farm'], 'H1;Butter;1 kg;2;11.50;;23.00'), asInvoice));

@@ -110,8 +110,8 @@ export const margins = {
     toCompleteHint: 'What holds up the most dishes comes first.',
     allComplete: 'Every recipe is fully costed.',
     gaps: {
-      price: '{{name}} has no price',
-      conversion: '{{name}} needs a conversion ({{unit}})',
+      price: 'No price for {{name}}',
+      conversion: 'No size for {{name}} by the {{unit}}',
       lines: '{{name}} has no ingredients',
     },
     write: 'Write the recipe',
