@@ -1,23 +1,27 @@
-import { enterBook, ingredient } from '../support/book';
+import { dish, enterBook, ingredient } from '../support/book';
 import { button, expect, expectAccessible, field, openAs, sheet, test, text } from './fixtures';
 import { addressesIn, ROUTES } from './routes';
 
 test.use({ viewport: { width: 360, height: 740 } });
 
-/** Words and controls that reach past a side of the window. Strips of tabs scroll on purpose. */
+/** Words and controls that reach past a side of the window, but for strips that scroll. */
 const overflowing = (page) =>
-  page.locator('[dir=auto], button, input').evaluateAll((elements) =>
-    elements
+  page.locator('[dir=auto], button, input').evaluateAll((elements) => {
+    const inStrip = (element) =>
+      element &&
+      (globalThis.getComputedStyle(element).overflowX === 'auto' || inStrip(element.parentElement));
+    return elements
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
-        return (left < 0 || right > globalThis.innerWidth) && !element.closest('main [role=tab]');
+        return (left < 0 || right > globalThis.innerWidth) && !inStrip(element);
       })
-      .map((element) => element.outerHTML),
-  );
+      .map((element) => element.outerHTML);
+  });
 
 async function expectFinished(page) {
   await expect(page.getByRole('main')).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(page.getByText('Loading', { exact: true })).toHaveCount(0);
   await expect(button(page, 'Retry'), page.url()).toHaveCount(0);
   const heading = await page.getByRole('heading').first().innerText();
   await expect(page).toHaveTitle(`${heading} · Brunoise`);
@@ -41,7 +45,20 @@ test('every screen loads, has a title, fits a small phone and is accessible', as
   await visit('/sign-in');
   await openAs(page, demo.manager);
   for (const route of ROUTES) {
+    // A member at work cannot open these two. accounts.spec.ts picks a location.
     if (!['/sign-in', '/pick-location'].includes(route)) await visit(route);
+  }
+});
+
+test('a long word wraps, and leaves the figure beside it in view', async ({ page, kitchen }) => {
+  const name = 'Rinderfiletspitzengeschnetzeltespfannengericht';
+  const book = await enterBook(kitchen.chef, {
+    ingredients: [ingredient(name)],
+    recipes: [dish(`${name}e`, [{ ingredient: name, qty: '100', unit: 'g' }])],
+  });
+  for (const address of ['/overview', `/recipes/${book[`${name}e`].id}`]) {
+    await openAs(page, kitchen.chef, address);
+    await expectFinished(page);
   }
 });
 
@@ -71,9 +88,9 @@ test('a screen that crashes says so, and works again after Retry', async ({ cont
   });
   await button(page, /^Dairy/).click();
   await expect(text(page, 'This screen stopped working')).toBeVisible();
-  await expectAccessible(page);
 
   await page.evaluate(() => delete globalThis.document.title);
+  await expectAccessible(page);
   await button(page, 'Retry').click();
   await expectFinished(page);
 });
@@ -94,6 +111,8 @@ test('the keyboard goes into a sheet, stays in it and comes back out', async ({
   await opener.press('Space');
   await page.getByRole('radio', { name: 'Chef' }).press('Space');
   await expect(page.getByRole('radio', { name: 'Chef' })).toBeChecked();
+  await page.mouse.click(5, 5);
+  await expect(button(page, 'Keep editing')).toBeVisible();
 });
 
 test('Tab follows the order of a list after a search', async ({ page, kitchen }) => {

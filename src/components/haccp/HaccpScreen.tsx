@@ -6,7 +6,7 @@ import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column } from '@/components/ui/Layout';
+import { Column, Inline } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Meter } from '@/components/ui/Meter';
 import { Row } from '@/components/ui/Row';
@@ -56,12 +56,14 @@ function TodaysChecks({ checks, clock }: Checks): ReactNode {
   const tone = done === total ? 'good' : 'plain';
   return (
     <>
-      <Column gap="xs">
-        <Text tone={tone}>
+      <Inline gap="md">
+        <Text kind="strong" tone={tone}>
           {done === total ? t('haccp.allDone') : t('haccp.progress', { done, total })}
         </Text>
-        <Meter percent={(100 * done) / total} tone={tone} />
-      </Column>
+        <Column grow>
+          <Meter percent={(100 * done) / total} tone={tone} />
+        </Column>
+      </Inline>
       <CheckGroup
         title={t('haccp.toDo')}
         clock={clock}

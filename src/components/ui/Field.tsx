@@ -89,7 +89,7 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.card,
   },
-  button: { gap: space.xs, paddingHorizontal: space.inset },
+  button: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.inset },
   focused: { outlineWidth: 1, outlineStyle: 'solid', outlineColor: colors.ink },
   invalid: { borderColor: tones.bad.text, outlineColor: tones.bad.text },
   input: {

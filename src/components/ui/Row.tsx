@@ -52,7 +52,7 @@ export function Row({
       {hasEnd && (
         <Column gap="xs" align="flex-end" style={styles.end}>
           {value ? (
-            <Text kind="strong" align="right">
+            <Text kind="strong" align="right" style={styles.value}>
               {value}
             </Text>
           ) : null}
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
   },
   // With less room than this for the words, as in large text, the figure goes under them.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  value: { alignSelf: 'stretch' },
   end: { maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDesk } from '@/hooks/useDesk';
 import { colors, outline, radius, sizes, space } from '@/theme/tokens';
@@ -15,6 +15,13 @@ export interface SheetProps extends LayerProps {
   footer?: ReactNode;
   /** Tall, for content that scrolls itself. */
   fixed?: boolean;
+}
+
+/** In a browser a `Pressable` would take the focus, unseen, when Tab goes round the sheet. */
+function Outside({ onPress }: { onPress(): void }): ReactNode {
+  if (Platform.OS === 'web')
+    return <div onClick={onPress} style={{ position: 'absolute', inset: 0 }} />;
+  return <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />;
 }
 
 /** An outlined bottom sheet, and a dialog at a desk. It is open for as long as it is rendered. */
@@ -38,7 +45,14 @@ export function Sheet({ title, onClose, children, footer, fixed, topmost }: Shee
           ]}
         >
           <Inline style={styles.header}>
-            <Text kind="heading" role="heading" aria-level={2} numberOfLines={3} grow>
+            <Text
+              kind="heading"
+              role="heading"
+              aria-level={2}
+              numberOfLines={3}
+              grow
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -54,7 +68,7 @@ export function Sheet({ title, onClose, children, footer, fixed, topmost }: Shee
             </Column>
           )}
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Outside onPress={onClose} />
       </KeyboardAvoidingView>
     </Layer>
   );
@@ -81,6 +95,7 @@ const styles = StyleSheet.create({
   },
   tall: { flex: 1, maxHeight: 720 },
   header: { padding: space.sm, paddingLeft: space.md },
+  title: { marginVertical: space.sm },
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
   filling: { flex: 1, paddingBottom: 0 },
   footer: { padding: space.md, paddingTop: space.sm },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { Inline } from '@/components/ui/Layout';
+import { Column, Inline } from '@/components/ui/Layout';
 import { NumberField } from '@/components/ui/NumberField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -67,12 +67,14 @@ export function StepSheet({ onNext, onRemove, onClose, ...move }: Props): ReactN
           error={faults?.minutes?.message}
           onChange={(minutes) => change({ minutes })}
         />
-        <Button
-          kind="danger"
-          icon="trash-outline"
-          label={t('recipes.steps.remove')}
-          onPress={onRemove}
-        />
+        <Column grow>
+          <Button
+            kind="danger"
+            icon="trash-outline"
+            label={t('recipes.steps.remove')}
+            onPress={onRemove}
+          />
+        </Column>
       </Inline>
       <MoveButtons {...move} />
     </Sheet>

@@ -108,9 +108,7 @@ export const RecipeList = memo(function RecipeList({
         </Inline>
       )}
       <List
-        // Reused rows would keep their old order for the Tab key and for screen readers.
-        key={`${filter} ${order}`}
-        topKey={query}
+        topKey={`${filter} ${order} ${query}`}
         items={shown}
         header={hasDrafts ? <DraftRows paths={drafts} /> : undefined}
         renderRow={(recipe) => <RecipeListRow recipe={recipe} />}
