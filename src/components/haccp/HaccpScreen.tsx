@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { details } from '@/components/ui/details';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
@@ -88,7 +89,7 @@ export function HaccpScreen(): ReactNode {
     <Screen
       tab
       title={t('shell.places.haccp')}
-      subtitle={[useLocationHint(), day].filter(Boolean).join(' · ')}
+      subtitle={details(useLocationHint(), day)}
       footer={next && <Button label={t('haccp.signNext')} onPress={() => openSignOff(next)} />}
     >
       <Loaded query={today}>{(data) => <TodaysChecks {...data} />}</Loaded>
