@@ -27,6 +27,8 @@ export interface RecipeDraft extends DraftTerms, Pick<Recipe, AsSaved | Conversi
   revision: number;
   /** Tells the server that a second try at saving a new recipe is the same one. */
   client_id?: string;
+  /** The menu price that the edit began from. */
+  saved_price?: string | null;
   /** Blank where the yield is the portions. */
   yield_qty: string | null;
   lines: DraftLine[];
@@ -70,6 +72,7 @@ export function draftOf(recipe: Recipe, settings: CostingSettings, pantry: Pantr
     ...{ revision, name, type, portions, photo_key, selling_price, target_margin_pct },
     ...{ grams_per_piece, grams_per_ml, custom_units },
     ...(!isRecipeUnit(yield_unit) && { yield_qty, yield_unit }),
+    saved_price: selling_price,
     ...(vatSettled && { price_includes_vat, vat_pct }),
     lines: recipe.lines.map((line) => ({
       ...line,
@@ -150,7 +153,8 @@ export function draftSchema(pantry: Pantry): z.ZodType<RecipeDraft, RecipeDraft>
     const hasBasis = typeof input.price_includes_vat === 'boolean';
     if (hasBasis && !input.vat_pct) report(['vat_pct'], 'Enter the rate, or 0');
     // Taken as excluded, a price that includes VAT would show too high a margin.
-    if (!hasBasis && (input.vat_pct || Number(input.selling_price) > 0)) {
+    const newPrice = Number(input.selling_price) > 0 && input.selling_price !== draft.saved_price;
+    if (!hasBasis && (input.vat_pct || newPrice)) {
       report(['price_includes_vat'], 'Choose one');
     }
     if (draft.entry.trim()) report(['entry'], 'Add this line, or clear it');

@@ -114,6 +114,11 @@ describe('a draft', () => {
     expect(faults({ type: 'sub', selling_price: 'x', target_margin_pct: null })).toEqual([]);
   });
 
+  test('only a new menu price waits for its VAT', () => {
+    expect(faults({ selling_price: '9', saved_price: '9' })).toEqual([]);
+    expect(faults({ selling_price: '10', saved_price: '9' })).toEqual(['price_includes_vat']);
+  });
+
   test('a price that includes an unknown VAT gives no margin', () => {
     expect(draftTerms(draft({ selling_price: '9' }))).toMatchObject({ vat_pct: '0' });
     expect(draftTerms(draft({ selling_price: '9', price_includes_vat: true }))).toBeNull();

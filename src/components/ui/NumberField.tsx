@@ -50,7 +50,8 @@ export function NumberField({
       inputMode="decimal"
       // An iPhone's keypad has no return key. This adds one, named for what it does.
       inputAccessoryViewButtonLabel={t(field.onSubmitEditing ? 'common.save' : 'common.done')}
-      selectTextOnFocus={!signed}
+      // A busy browser selects late, which in an empty field would catch the first digit typed.
+      selectTextOnFocus={!signed && text !== ''}
       before={
         signed && (
           <IconButton
