@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { CHEFS_AND_MANAGERS, EVERYONE } from '../roles';
 import type { Calls } from './call';
-import { day, figure, id, idParams, instant, listOf, name, positiveDecimal, removal, unit } from './fields';
+import {
+  day,
+  figure,
+  id,
+  idParams,
+  instant,
+  listOf,
+  name,
+  positiveDecimal,
+  removal,
+  unit,
+} from './fields';
 import { pageOf, pageQuery } from './paging';
 
 const MOST_IDS = 10_000;
@@ -77,7 +88,12 @@ export const miseCalls = {
     body: misePlan,
     reply: miseItem,
   },
-  deleteMiseItem: { ...one, summary: 'Take an item off its list', method: 'DELETE', reply: removal },
+  deleteMiseItem: {
+    ...one,
+    summary: 'Take an item off its list',
+    method: 'DELETE',
+    reply: removal,
+  },
   orderMiseItems: {
     ...planning,
     summary: "Put a day's items in this order. Any that are not named follow",

@@ -24,7 +24,8 @@ export function signOffRules(terms: TaskTerms): typeof evidence {
       context.addIssue({ code: 'custom', path: [field], message });
     if (terms.kind === 'temperature' && given.value_c === null)
       fault('value_c', 'Enter the temperature');
-    if (terms.kind === 'check' && given.value_bool === null) fault('value_bool', 'Choose yes or no');
+    if (terms.kind === 'check' && given.value_bool === null)
+      fault('value_bool', 'Choose yes or no');
     if (isInRange(terms, given) === false && !given.corrective_note)
       fault('corrective_note', 'Say what corrective action you took');
     if (terms.photo_required && !given.photo_key) fault('photo_key', 'This check needs a photo');

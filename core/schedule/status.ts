@@ -36,7 +36,10 @@ export function standingRecords<R extends Linked>(records: readonly R[]): R[] {
 }
 
 /** A check with what follows from its sign-offs and the time. */
-export function judge<C extends Omit<Check, 'status' | 'flagged'>>(check: C, now: number): C & Check {
+export function judge<C extends Omit<Check, 'status' | 'flagged'>>(
+  check: C,
+  now: number,
+): C & Check {
   const flagged = standingRecords(check.records).some(({ in_range }) => !in_range);
   return { ...check, status: statusAt(check, now), flagged };
 }

@@ -20,23 +20,63 @@ const temperature = { kind: 'temperature', frequency: 'daily' } as const;
 const yesOrNo = { kind: 'check', frequency: 'daily' } as const;
 
 const TASKS: DemoTask[] = [
-  { ...temperature, name: 'Walk-in fridge', frequency: 'per_shift', due_times: ['08:00', '17:00'], min_c: '0', max_c: '7', usual: 3.6 },
   {
-    ...temperature, name: 'Fish drawer', due_times: ['08:15'], min_c: '0', max_c: '2', usual: 1.1,
-    events: { 2: { value_c: '4.5', corrective_note: 'Drawer was ajar. Fish probed at 1.8 °C and iced again.' } },
+    ...temperature,
+    name: 'Walk-in fridge',
+    frequency: 'per_shift',
+    due_times: ['08:00', '17:00'],
+    min_c: '0',
+    max_c: '7',
+    usual: 3.6,
   },
-  { ...temperature, name: 'Freezer', due_times: ['08:30'], max_c: '-18', usual: -20.4, events: { 3: 'mistyped' } },
   {
-    ...yesOrNo, name: 'Deliveries cold and undamaged', due_times: ['10:00'],
-    events: { 5: { value_bool: false, corrective_note: 'One tub of cream was split. Sent it back.' } },
+    ...temperature,
+    name: 'Fish drawer',
+    due_times: ['08:15'],
+    min_c: '0',
+    max_c: '2',
+    usual: 1.1,
+    events: {
+      2: {
+        value_c: '4.5',
+        corrective_note: 'Drawer was ajar. Fish probed at 1.8 °C and iced again.',
+      },
+    },
+  },
+  {
+    ...temperature,
+    name: 'Freezer',
+    due_times: ['08:30'],
+    max_c: '-18',
+    usual: -20.4,
+    events: { 3: 'mistyped' },
+  },
+  {
+    ...yesOrNo,
+    name: 'Deliveries cold and undamaged',
+    due_times: ['10:00'],
+    events: {
+      5: { value_bool: false, corrective_note: 'One tub of cream was split. Sent it back.' },
+    },
   },
   { ...temperature, name: 'Hot holding', due_times: ['19:00'], min_c: '63', usual: 71 },
   { ...yesOrNo, name: 'Closing clean', due_times: ['23:00'], events: { 4: 'missed' } },
-  { ...yesOrNo, name: 'Probe calibrated', frequency: 'weekly', weekdays: [2], due_times: ['15:00'] },
+  {
+    ...yesOrNo,
+    name: 'Probe calibrated',
+    frequency: 'weekly',
+    weekdays: [2],
+    due_times: ['15:00'],
+  },
 ];
 
 /** Added today, so that its history needs no photos. */
-const WITH_PHOTO: DemoTask = { ...yesOrNo, name: 'Containers labelled and dated', due_times: ['22:00'], photo_required: true };
+const WITH_PHOTO: DemoTask = {
+  ...yesOrNo,
+  name: 'Containers labelled and dated',
+  due_times: ['22:00'],
+  photo_required: true,
+};
 
 const HISTORY_DAYS = 7;
 /** The last hours' checks are left for whoever tries the demo. */

@@ -72,6 +72,9 @@ export async function updateTask(
 }
 
 /** After a change to a location's zone or day's end: coming checks follow it, and past ones stay. */
-export async function followLocation({ db, now }: Work, { id }: Pick<Location, 'id'>): Promise<void> {
+export async function followLocation(
+  { db, now }: Work,
+  { id }: Pick<Location, 'id'>,
+): Promise<void> {
   await db.query('SELECT gate.follow_location($1, $2)', [id, now]);
 }

@@ -21,20 +21,26 @@ function fakeMise({ identity: { member } }) {
       .sort((a, b) => a.position - b.position)
       .map(read);
   const add = (item) =>
-    read(items.put({ origin: randomUUID(), ...item, position: items.size, ticks: [], cancelled: [] }));
-  const extend = ({ id }, list, more) => read(items.put({ id, [list]: [...items.need(id)[list], ...more] }));
+    read(
+      items.put({ origin: randomUUID(), ...item, position: items.size, ticks: [], cancelled: [] }),
+    );
+  const extend = ({ id }, list, more) =>
+    read(items.put({ id, [list]: [...items.need(id)[list], ...more] }));
 
   return {
     listMiseItems: ({ query }) => onePage(on(query.date)),
     createMiseItem: ({ body }) => add(body),
     updateMiseItem: ({ params, body }) => read(items.put({ ...items.need(params.id), ...body })),
-    deleteMiseItem: ({ params }) => items.delete(items.need(params.id).id) && { ...params, archived: false },
+    deleteMiseItem: ({ params }) =>
+      items.delete(items.need(params.id).id) && { ...params, archived: false },
     orderMiseItems({ body }) {
       body.ids.forEach((id, position) => items.put({ id, position }));
       return onePage(on(body.date));
     },
     copyMiseItems({ body: { from, to } }) {
-      const missing = on(from).filter(({ origin }) => !on(to).some((item) => item.origin === origin));
+      const missing = on(from).filter(
+        ({ origin }) => !on(to).some((item) => item.origin === origin),
+      );
       missing.forEach(({ id: _, ...item }) => add({ ...item, date: to }));
       return { ...onePage(on(to)), copied: missing.length };
     },
@@ -65,9 +71,14 @@ function fakeWaste(tables, itemOf) {
 
   return {
     listWaste: ({ query: { date = today() } }) =>
-      onePage(latestFirst().filter((entry) => entry.logged_at.startsWith(date)).map(read)),
+      onePage(
+        latestFirst()
+          .filter((entry) => entry.logged_at.startsWith(date))
+          .map(read),
+      ),
     logWaste: ({ body }) => read(entries.get(body.id) ?? log(body)),
-    deleteWaste: ({ params }) => entries.delete(entries.need(params.id).id) && { ...params, archived: false },
+    deleteWaste: ({ params }) =>
+      entries.delete(entries.need(params.id).id) && { ...params, archived: false },
     getRecentWaste: () => ({
       recent: distinct(latestFirst().map(wasted)).slice(0, RECENT_ITEMS).map(toFloorItem),
     }),
@@ -78,10 +89,15 @@ function fakeCooking({ ingredients, recipes }, itemOf) {
   const live = (table) => table.all().filter((row) => !row.archived);
   const named = (recipe) => ({
     ...recipe,
-    lines: recipe.lines.map((line) => ({ ...line, name: itemOf(line.ingredient_id ?? line.sub_recipe_id).name })),
+    lines: recipe.lines.map((line) => ({
+      ...line,
+      name: itemOf(line.ingredient_id ?? line.sub_recipe_id).name,
+    })),
   });
   const under = (recipe) =>
-    recipe.lines.flatMap((line) => recipes.get(line.sub_recipe_id) ?? []).flatMap((sub) => [sub, ...under(sub)]);
+    recipe.lines
+      .flatMap((line) => recipes.get(line.sub_recipe_id) ?? [])
+      .flatMap((sub) => [sub, ...under(sub)]);
 
   return {
     listFloorRecipes: () => onePage(live(recipes).map(toFloorItem)),

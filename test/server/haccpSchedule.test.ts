@@ -20,7 +20,14 @@ async function open(now, details = {}, place = {}) {
     server.clock.set(instant);
     return (await checks({ date }))[0].status;
   };
-  return { kitchen, location, chef, checks, statusAt, task: await addTask(chef, location, details) };
+  return {
+    kitchen,
+    location,
+    chef,
+    checks,
+    statusAt,
+    task: await addTask(chef, location, details),
+  };
 }
 
 const dueTimes = (checks) => checks.map(({ due_at }) => due_at.slice(5, 16));
@@ -45,7 +52,11 @@ test("a late kitchen's small hours belong to the evening before", async () => {
   const { checks } = await open('2027-01-09T01:00+01:00', shifts, { day_end_hour: 3 });
   expect(await checks()).toMatchObject([
     { date: '2027-01-08', due_at: '2027-01-08T17:00:00.000Z', status: 'overdue' },
-    { date: '2027-01-08', due_at: '2027-01-09T00:30:00.000Z', missed_at: '2027-01-09T02:00:00.000Z' },
+    {
+      date: '2027-01-08',
+      due_at: '2027-01-09T00:30:00.000Z',
+      missed_at: '2027-01-09T02:00:00.000Z',
+    },
   ]);
 });
 
@@ -66,7 +77,7 @@ test('when the clocks go back, a repeated time is due once, in a day of 25 hours
   expect(await statusAt('2027-10-31T23:00Z', '2027-10-31')).toBe('missed');
 });
 
-test("a location in another zone has its own day and weekday", async () => {
+test('a location in another zone has its own day and weekday', async () => {
   const saturdays = { frequency: 'weekly', weekdays: [6] };
   const { checks } = await open('2027-01-08T19:40Z', saturdays, { timezone: 'Pacific/Auckland' });
   expect(await checks()).toMatchObject([{ date: '2027-01-09', status: 'overdue' }]);
@@ -80,18 +91,25 @@ test.each([
   ['Europe/Amsterdam', 3, '2027-10-30'],
   ['America/Santiago', 0, '2027-09-04'],
   ['Australia/Lord_Howe', 4, '2027-04-03'],
-])('the calendar tells the day and time in %s, ending at %i, after %s', async (timezone, day_end_hour, date) => {
-  const { chef, location } = await open(date, {}, { timezone, day_end_hour });
-  const calendar = await chef.getCalendar({ params: location });
-  const wall = new Intl.DateTimeFormat('sv', { timeZone: timezone, dateStyle: 'short', timeStyle: 'short' });
-  for (let quarter = 0; quarter < 3 * 96; quarter += 1) {
-    const instant = Date.parse(date) + quarter * 900_000;
-    const shown = wall.format(instant);
-    const day = new Date(Date.parse(`${shown}Z`) - day_end_hour * 3_600_000);
-    expect(Object.values(wallClockAt(calendar, instant)).join(' ')).toBe(shown);
-    expect(dayAt(calendar, instant), shown).toBe(day.toISOString().slice(0, 10));
-  }
-});
+])(
+  'the calendar tells the day and time in %s, ending at %i, after %s',
+  async (timezone, day_end_hour, date) => {
+    const { chef, location } = await open(date, {}, { timezone, day_end_hour });
+    const calendar = await chef.getCalendar({ params: location });
+    const wall = new Intl.DateTimeFormat('sv', {
+      timeZone: timezone,
+      dateStyle: 'short',
+      timeStyle: 'short',
+    });
+    for (let quarter = 0; quarter < 3 * 96; quarter += 1) {
+      const instant = Date.parse(date) + quarter * 900_000;
+      const shown = wall.format(instant);
+      const day = new Date(Date.parse(`${shown}Z`) - day_end_hour * 3_600_000);
+      expect(Object.values(wallClockAt(calendar, instant)).join(' ')).toBe(shown);
+      expect(dayAt(calendar, instant), shown).toBe(day.toISOString().slice(0, 10));
+    }
+  },
+);
 
 test('editing, retiring and restoring a task leave past checks as they were', async () => {
   const shifts = { frequency: 'per_shift', due_times: ['08:00', '16:00'] };
@@ -148,7 +166,12 @@ test('pages of any size give each check once', async () => {
     const read = (cursor) => chef.listChecks({ query: { ...query, limit, cursor } });
     expect(await allPages(read)).toEqual(whole);
   }
-  for (const fault of [{ cursor: 'x' }, { to: '2026-12-31' }, { to: '2028-01-02' }, { to: undefined }])
+  for (const fault of [
+    { cursor: 'x' },
+    { to: '2026-12-31' },
+    { to: '2028-01-02' },
+    { to: undefined },
+  ])
     await expect(checks({ ...query, ...fault })).rejects.toMatchObject({ status: 422 });
 });
 

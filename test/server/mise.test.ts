@@ -19,7 +19,8 @@ beforeEach(async () => {
 const add = (label, more) => plan(kitchen, label, { date: MONDAY, ...more });
 const list = async (date) => (await cook.listMiseItems({ query: { location_id, date } })).items;
 const labels = async (date) => (await list(date)).map((item) => item.label);
-const copy = (from = MONDAY, to = TUESDAY) => chef.copyMiseItems({ body: { location_id, from, to } });
+const copy = (from = MONDAY, to = TUESDAY) =>
+  chef.copyMiseItems({ body: { location_id, from, to } });
 const untick = ({ id }, tick_ids) => cook.untickMiseItem({ params: { id }, body: { tick_ids } });
 
 test('ticks resolve to the earliest, and a replay changes nothing', async () => {
@@ -29,7 +30,10 @@ test('ticks resolve to the earliest, and a replay changes nothing', async () => 
   await Promise.all([1, 2].map(() => tick(cook, item, '2026-06-01T10:30:00+02:00', id)));
   const replayed = await tick(chef, item, '2026-06-01T01:00:00Z', id);
 
-  expect(replayed).toMatchObject({ done_at: '2026-06-01T08:30:00.000Z', done_by_name: 'Test cook' });
+  expect(replayed).toMatchObject({
+    done_at: '2026-06-01T08:30:00.000Z',
+    done_by_name: 'Test cook',
+  });
   expect(replayed.ticks).toHaveLength(2);
 });
 
@@ -73,10 +77,14 @@ test('only those who work at the location are offered, assigned or copied', asyn
   const elsewhere = await kitchen.hire('cook', [(await kitchen.addLocation()).id]);
   const leaver = await kitchen.hire('cook');
   await add('Stock', { assignee_id: leaver.member.id });
-  await kitchen.asJob(({ db }) => db.update('members', { id: leaver.member.id }, { active: false }));
+  await kitchen.asJob(({ db }) =>
+    db.update('members', { id: leaver.member.id }, { active: false }),
+  );
 
   expect((await copy()).items).toMatchObject([{ assignee_id: null }]);
-  await expect(add('Frites', { assignee_id: elsewhere.member.id })).rejects.toMatchObject({ status: 422 });
+  await expect(add('Frites', { assignee_id: elsewhere.member.id })).rejects.toMatchObject({
+    status: 422,
+  });
   const { items } = await chef.listColleagues({ query: { location_id } });
   expect(items.map(({ name }) => name)).toEqual(['Test chef', 'Test cook', 'Test manager']);
 });
@@ -124,11 +132,16 @@ test('another location or organization finds nothing', async () => {
 test("the database lets a cook neither plan nor tick in another's name", async () => {
   const item = await add('Stock');
   const scope = { orgId: kitchen.orgId, member: cook.member, effect: 'write' };
-  const asCook = (sql, params) => runWork(server.services, scope, ({ db }) => db.query(sql, params));
+  const asCook = (sql, params) =>
+    runWork(server.services, scope, ({ db }) => db.query(sql, params));
 
   await asCook('DELETE FROM mise_items');
   expect(await labels(MONDAY)).toEqual(['Stock']);
   await expect(
-    asCook('INSERT INTO mise_ticks VALUES ($1, $1, $2, $3, now())', [item.id, kitchen.orgId, chef.member.id]),
+    asCook('INSERT INTO mise_ticks VALUES ($1, $1, $2, $3, now())', [
+      item.id,
+      kitchen.orgId,
+      chef.member.id,
+    ]),
   ).rejects.toThrow('row-level security');
 });

@@ -116,6 +116,8 @@ export class Floor1799366400007 implements MigrationInterface {
   }
 
   async down(runner: QueryRunner): Promise<void> {
-    await runner.query('DROP TABLE waste_costs, waste_entries, mise_unticks, mise_ticks, mise_items');
+    await runner.query(
+      'DROP TABLE waste_costs, waste_entries, mise_unticks, mise_ticks, mise_items',
+    );
   }
 }

@@ -4,7 +4,12 @@ import { toFloorItem, type Wastable } from '@brunoise/core/floor/waste';
 import { listPage, mapPage } from '../../db/paging';
 import type { Work } from '../../work';
 
-async function listItems(work: Work, query: PageQuery, table: string, columns: string): Promise<Page<FloorItem>> {
+async function listItems(
+  work: Work,
+  query: PageQuery,
+  table: string,
+  columns: string,
+): Promise<Page<FloorItem>> {
   const page = await listPage<Wastable>(work.db, query, {
     sql: `SELECT id, name, grams_per_piece, grams_per_ml, custom_units, ${columns}
           FROM ${table} WHERE org_id = $1 AND NOT archived`,

@@ -24,7 +24,10 @@ const ITEMS = `
   FROM mise_items i`;
 
 function settled(item: Stored): MiseItem {
-  const ticks = item.ticks.map((tick) => ({ ...tick, done_at: new Date(tick.done_at).toISOString() }));
+  const ticks = item.ticks.map((tick) => ({
+    ...tick,
+    done_at: new Date(tick.done_at).toISOString(),
+  }));
   return { ...item, ...settleTicks(ticks) };
 }
 

@@ -40,7 +40,7 @@ export async function listWaste(
   query: PageQuery & { location_id: string; date?: string },
 ): Promise<Page<WasteEntry>> {
   const location = await workplace(work, query.location_id);
- const { start, end } = dayBounds(location, query.date ?? dayOf(location, work.now));
+  const { start, end } = dayBounds(location, query.date ?? dayOf(location, work.now));
   const page = await listPage<Stored>(work.db, query, {
     sql: `${ENTRIES}
           WHERE w.location_id = $1 AND w.logged_at >= $2 AND w.logged_at < $3 AND w.voided_at IS NULL`,
@@ -58,7 +58,10 @@ export async function getWaste(work: Work, id: string): Promise<WasteEntry> {
 }
 
 /** The ingredients and recipes among these ids, archived or not. */
-export async function findWastables(work: Work, ids: string[]): Promise<(Wastable & { archived: boolean })[]> {
+export async function findWastables(
+  work: Work,
+  ids: string[],
+): Promise<(Wastable & { archived: boolean })[]> {
   const among = { id: Any(ids) };
   return [...(await work.db.findBy(Ingredients, among)), ...(await work.db.findBy(Recipes, among))];
 }
