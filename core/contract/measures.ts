@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { definedInCircle, type Measures } from '../units/convert';
 import { isNamedUnit } from '../units/standard';
-import { figure, listOf, positiveDecimal, unit } from './fields';
+import { decimalBetween, figure, listOf, positiveDecimal, unit } from './fields';
 
 export const quantityInput = z.object({ qty: positiveDecimal, unit });
 
@@ -22,6 +22,16 @@ export const measures = {
   grams_per_ml: figure.nullable(),
   custom_units: z.array(z.object({ name: z.string(), qty: figure, unit: z.string() })),
 };
+
+/** From lighter than popcorn to heavier than salt. Beyond these, a unit was mixed up. */
+export const foodDensity = decimalBetween(0.01, 5);
+
+/** For forms, where the weight of a litre is easily typed as that of a millilitre. */
+export function checkDensity({ grams_per_ml }: Measures, context: z.RefinementCtx): void {
+  if (!grams_per_ml || foodDensity.safeParse(grams_per_ml).success) return;
+  const message = 'No food weighs that. A ml of water is 1 g';
+  context.addIssue({ code: 'custom', path: ['grams_per_ml'], message });
+}
 
 /** Refuses named units that repeat or that are defined by each other. */
 export function checkNamedUnits(item: Measures, context: z.RefinementCtx): void {

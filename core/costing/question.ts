@@ -1,4 +1,5 @@
 import { Refusal } from '../contract/errors';
+import { foodDensity } from '../contract/measures';
 import { toDecimal, uncut, type Exact } from '../numbers/exact';
 import {
   conversion,
@@ -34,16 +35,14 @@ export function sizeQuestion(
   };
 }
 
-/** From lighter than popcorn to heavier than salt. Beyond these, g and kg were mixed up. */
-const LITRE_GRAMS = { least: 10, most: 5000 };
-
 function densityOf(litreGrams: Exact): string {
-  if (litreGrams.lt(LITRE_GRAMS.least) || litreGrams.gt(LITRE_GRAMS.most)) {
+  const density = toDecimal(litreGrams.div(1000));
+  if (!foodDensity.safeParse(density).success) {
     throw new Refusal(422, 'invalid', 'No food weighs that. A litre of water is 1000 g, or 1 kg.', {
       'size.qty': 'Check the unit',
     });
   }
-  return toDecimal(litreGrams.div(1000));
+  return density;
 }
 
 /** The item once it is known that one of `question.unit` is `qty` `unit`. */

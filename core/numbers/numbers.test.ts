@@ -77,6 +77,14 @@ describe('figures on screen', () => {
     expect(english.money(value)).toBe(shown);
   });
 
+  test.each([
+    ['13.717', '€13.71'],
+    ['13.71', '€13.71'],
+    ['0.0079', '€0.007'],
+  ])('a limit of %s shows as %s', (value, shown) => {
+    expect(english.money(english.payable(exact(value)))).toBe(shown);
+  });
+
   test("money is in the kitchen's currency and the reader's locale", () => {
     expect(createNumberFormats('de-DE', 'EUR').money('1234.5')).toBe('1.234,50\u00a0€');
     expect(createNumberFormats('en-US', 'JPY').money('1234.5')).toBe('¥1,235');

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { positiveDecimal } from '../contract/fields';
+import { checkDensity } from '../contract/measures';
 import { recipeInput, type Recipe, type RecipeInput } from '../contract/recipes';
 import type { CostingSettings } from '../contract/settings';
 import { itemOf } from '../costing/line';
@@ -142,6 +143,7 @@ export function draftSchema(pantry: Pantry): z.ZodType<RecipeDraft, RecipeDraft>
       if (path.at(-1) !== 'timer_s') report(path, message);
       else report([...path.slice(0, -1), 'minutes'], 'Enter the minutes, up to a week');
     }
+    checkDensity(input, context);
     draft.lines.forEach((line, index) => {
       const { question } = lineState(line, pantry);
       if (question === 'item') report(['lines', index, 'ingredient_id'], 'Choose what this is');

@@ -19,6 +19,8 @@ export interface Formats extends NumberFormats {
   quantity(qty: Figure, unit: string): string;
   /** A price per g, ml or piece, as a chef thinks of it: `€12.00 / kg`. */
   unitPrice(perBase: Figure, base: BaseUnit): string;
+  /** The same for a limit, rounded down so that paying it keeps within it. */
+  unitPriceLimit(perBase: Figure, base: BaseUnit): string;
   /** `€19.75 for 25 kg`. */
   pack(price: PackPrice): string;
   /** `8 Jan 2027`, from a date or an instant. */
@@ -39,12 +41,15 @@ function createFormats(currency: string): Formats {
   };
   const quantity = (qty: Figure, name: string): string =>
     `${numbers.number(qty)} ${unit(name, qty)}`;
+  const per = (base: BaseUnit, price: Figure): string =>
+    `${numbers.money(price)} / ${unit(TRADE_UNITS[base].unit)}`;
   return {
     ...numbers,
     unit,
     quantity,
-    unitPrice: (perBase, base) =>
-      `${numbers.money(TRADE_UNITS[base].size.mul(perBase))} / ${unit(TRADE_UNITS[base].unit)}`,
+    unitPrice: (perBase, base) => per(base, TRADE_UNITS[base].size.mul(perBase)),
+    unitPriceLimit: (perBase, base) =>
+      per(base, numbers.payable(TRADE_UNITS[base].size.mul(perBase))),
     pack: (pack) =>
       i18n.t('common.pack', {
         price: numbers.money(pack.price),

@@ -53,3 +53,11 @@ test("a save that a colleague's came before is refused once, and can then be mad
   await screen.findByText('Leeks saved');
   expect((await backend.getIngredient({ params: Leeks })).yield_pct).toBe('55');
 });
+
+test("a litre's weight typed as a millilitre's is refused at its field", async () => {
+  await renderApp(createFakeBackend(), '/ingredients/new');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Olive oil');
+  fireEvent.changeText(screen.getByLabelText('One ml weighs'), '910');
+  fireEvent.press(screen.getByText('Save'));
+  expect(await screen.findByText(/No food weighs that/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import {
   type Ingredient,
   type IngredientInput,
 } from '@brunoise/core/contract/ingredients';
+import { checkDensity } from '@brunoise/core/contract/measures';
 import {
   isNamedUnit,
   STANDARD_UNITS,
@@ -23,7 +24,7 @@ const schema = z.preprocess(
     ...values,
     new_price: values.new_price?.price ? values.new_price : null,
   }),
-  ingredientInput,
+  ingredientInput.superRefine(checkDensity),
 );
 
 export function blankIngredient(name = '', base_unit: BaseUnit = 'g'): IngredientValues {

@@ -32,7 +32,7 @@ function Limit({ ingredient, limit }: Props & { limit: PriceLimit }): ReactNode 
           <Inline wrap justify="space-between">
             <Stat
               label={t('margins.impact.limit')}
-              value={format.unitPrice(price_per_base, ingredient.base_unit)}
+              value={format.unitPriceLimit(price_per_base, ingredient.base_unit)}
             />
             {headroom_pct && (
               <Stat
