@@ -9,8 +9,8 @@ export interface NumberFormats {
   currencySymbol: string;
   /** `€6.20`. A small amount gets more places, so that it never shows as 0. */
   money(value: Figure): string;
-  /** A limit as it can be paid: rounded down to the places that `money` shows. */
-  payable(value: Exact): Exact;
+  /** Money rounded down, so that paying what is shown keeps within the limit. */
+  moneyLimit(value: Exact): string;
   /** `+€0.41`, `−€0.20`. */
   signedMoney(value: Figure): string;
   /** `72.4%`. */
@@ -77,8 +77,11 @@ export function createNumberFormats(locale: string, currency: string): NumberFor
     currencySymbol: write('0', 'currency', 0, 0).replace('0', '').trim(),
     money,
     number,
-    // Half a value rounds to 0 exactly when the value rounds down to 0.
-    payable: (value) => value.floor(visiblePlaces(value.div(2), cents)),
+    moneyLimit(value) {
+      // Half a value rounds to 0 exactly when the value rounds down to 0.
+      const places = visiblePlaces(value.div(2), cents);
+      return write(value.floor(places), 'currency', cents, places);
+    },
     signedMoney: (value) => signed(value, money),
     percent: (value, places = 1) => `${write(value, 'decimal', places, places)}%`,
     signedPercent: (value) => signed(value, (size) => `${number(size, 2)}%`),

@@ -82,7 +82,7 @@ describe('figures on screen', () => {
     ['13.71', '€13.71'],
     ['0.0079', '€0.007'],
   ])('a limit of %s shows as %s', (value, shown) => {
-    expect(english.money(english.payable(exact(value)))).toBe(shown);
+    expect(english.moneyLimit(exact(value))).toBe(shown);
   });
 
   test("money is in the kitchen's currency and the reader's locale", () => {

@@ -1,5 +1,5 @@
 import type { PackPrice } from '@brunoise/core/costing/line';
-import { ONE } from '@brunoise/core/numbers/exact';
+import { ONE, type Exact } from '@brunoise/core/numbers/exact';
 import {
   createNumberFormats,
   type Figure,
@@ -19,7 +19,7 @@ export interface Formats extends NumberFormats {
   quantity(qty: Figure, unit: string): string;
   /** A price per g, ml or piece, as a chef thinks of it: `€12.00 / kg`. */
   unitPrice(perBase: Figure, base: BaseUnit): string;
-  /** The same for a limit, rounded down so that paying it keeps within it. */
+  /** The same for a limit, which is rounded down. */
   unitPriceLimit(perBase: Figure, base: BaseUnit): string;
   /** `€19.75 for 25 kg`. */
   pack(price: PackPrice): string;
@@ -41,15 +41,16 @@ function createFormats(currency: string): Formats {
   };
   const quantity = (qty: Figure, name: string): string =>
     `${numbers.number(qty)} ${unit(name, qty)}`;
-  const per = (base: BaseUnit, price: Figure): string =>
-    `${numbers.money(price)} / ${unit(TRADE_UNITS[base].unit)}`;
+  const perTradeUnit =
+    (money: (price: Exact) => string): Formats['unitPrice'] =>
+    (perBase, base) =>
+      `${money(TRADE_UNITS[base].size.mul(perBase))} / ${unit(TRADE_UNITS[base].unit)}`;
   return {
     ...numbers,
     unit,
     quantity,
-    unitPrice: (perBase, base) => per(base, TRADE_UNITS[base].size.mul(perBase)),
-    unitPriceLimit: (perBase, base) =>
-      per(base, numbers.payable(TRADE_UNITS[base].size.mul(perBase))),
+    unitPrice: perTradeUnit(numbers.money),
+    unitPriceLimit: perTradeUnit(numbers.moneyLimit),
     pack: (pack) =>
       i18n.t('common.pack', {
         price: numbers.money(pack.price),
