@@ -30,8 +30,16 @@ export function ensureDatabase(url: string): Promise<void> {
   });
 }
 
+/** Not `WITH (FORCE)`, which an ordinary role is refused while autovacuum is in the database. */
 export function dropDatabase(url: string): Promise<void> {
-  return administer(url, (client, name) =>
-    client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`),
-  );
+  return administer(url, async (client, name) => {
+    const database = pg.escapeIdentifier(name);
+    await client.query(`ALTER DATABASE ${database} ALLOW_CONNECTIONS false`);
+    await client.query(
+      `SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user`,
+      [name],
+    );
+    await client.query(`DROP DATABASE ${database}`);
+  });
 }
