@@ -79,7 +79,7 @@ const WITH_PHOTO: DemoTask = {
 };
 
 const HISTORY_DAYS = 7;
-/** The last hours' checks are left for whoever tries the demo. */
+/** Today's latest checks are left for whoever tries the demo. */
 const LEFT_OPEN_MS = 150 * MINUTE_MS;
 
 function usualFinding({ usual }: DemoTask, turn: number): Partial<Finding> {
@@ -109,7 +109,8 @@ export async function seedChecks({ as, daysAgo, location, members }: DemoKitchen
       for (const check of checks) {
         const task = TASKS.find(({ name }) => name === check.name)!;
         const event = task.events?.[daysBetween(check.date, period.to)];
-        if (event === 'missed' || Date.parse(check.due_at) > now.getTime() - LEFT_OPEN_MS) continue;
+        const recent = Date.parse(check.due_at) > now.getTime() - LEFT_OPEN_MS;
+        if (event === 'missed' || (recent && check.date === period.to)) continue;
         turn += 1;
         const usual = usualFinding(task, turn);
         if (event === 'mistyped') {
